@@ -1,0 +1,29 @@
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { Field, type FieldProps } from './Field';
+
+interface Props<Values extends FieldValues, Output> extends FieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+/** A field whose text and error live in a form. */
+export function FormField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Props<Values, Output>) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <Field
+      ref={ref}
+      value={value ?? ''}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={error?.message}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+import { defineTexts } from '@/i18n/defineTexts';
+
+export const scan = defineTexts({ en: {}, es: {} });
