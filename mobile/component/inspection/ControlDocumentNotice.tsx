@@ -1,0 +1,5 @@
+import type { Consignment } from '@arriero/core/consignment/consignment';
+
+export function ControlDocumentNotice(_props: { consignment: Consignment }) {
+  return null;
+}

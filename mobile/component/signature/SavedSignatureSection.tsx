@@ -1,0 +1,3 @@
+export function SavedSignatureSection() {
+  return null;
+}
