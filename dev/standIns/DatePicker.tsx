@@ -1,29 +1,27 @@
 import { useState } from 'react';
-import { Modal } from 'react-native';
+import { DateDialog } from '@/services/device/DateDialog';
 import type { DatePickerProps } from '@/services/device/device';
-import './standIns.css';
 
-/** The browser's own date field, in a dialog like the system's. */
+/** The browser's own date field, where iOS has its calendar. */
 export function DatePicker({ value, latest, onPick, onDismiss }: DatePickerProps) {
   const [date, setDate] = useState(value);
   return (
-    <Modal transparent onRequestClose={onDismiss}>
-      <div className="date-picker">
-        <form action={() => onPick(date)}>
-          <input
-            type="date"
-            required
-            autoFocus
-            max={latest}
-            value={date}
-            onChange={(event) => setDate(event.target.value)}
-          />
-          <button type="button" onClick={onDismiss}>
-            ✕
-          </button>
-          <button type="submit">OK</button>
-        </form>
-      </div>
-    </Modal>
+    <DateDialog date={date} onPick={onPick} onDismiss={onDismiss}>
+      <input
+        type="date"
+        aria-label="Calendar"
+        required
+        max={latest}
+        defaultValue={value}
+        onChange={({ target }) => target.validity.valid && setDate(target.value)}
+        style={{
+          height: 56,
+          padding: 16,
+          borderWidth: 2,
+          borderRadius: 16,
+          font: '18px Inter_500Medium',
+        }}
+      />
+    </DateDialog>
   );
 }

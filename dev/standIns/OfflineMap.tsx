@@ -59,7 +59,10 @@ export function OfflineMap({ pins, onOpen }: MapProps) {
     return () => markers.forEach((marker) => marker.remove());
   }, [pins]);
 
-  const trucks = pins.map(({ id }) => id).join();
+  const trucks = pins
+    .map(({ id }) => id)
+    .sort()
+    .join();
   useEffect(() => fitPins(), [trucks]);
 
   return <div ref={container} style={{ flex: 1, zIndex: 0, background: colors.pad }} />;

@@ -1,0 +1,27 @@
+/** Packages that ship JSX or ES modules alone, so Babel must read them too. */
+const UNCOMPILED = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  'nativewind',
+  '@noble',
+  '@scure',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+];
+
+const project = (system) => ({
+  preset: `jest-expo/${system}`,
+  testMatch: ['**/*.test.tsx'],
+  // The app's own import prefix, as in tsconfig.json.
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNCOMPILED.join('|')})`,
+    '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+  ],
+  clearMocks: true,
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

@@ -1,0 +1,11 @@
+import * as SecureStore from 'expo-secure-store';
+import type { Secrets } from './device';
+
+// The background task runs while the phone is locked, and no backup may carry a login elsewhere.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secrets: Secrets = {
+  read: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  write: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  remove: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+};
