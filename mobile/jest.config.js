@@ -15,8 +15,6 @@ const UNCOMPILED = [
 const project = (system) => ({
   preset: `jest-expo/${system}`,
   testMatch: ['**/*.test.tsx'],
-  // The app's own import prefix, as in tsconfig.json.
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED.join('|')})`,
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',

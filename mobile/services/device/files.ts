@@ -1,8 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { Files } from './device';
 
-// On iOS, an image whose name has no extension is looked for under ".png" and not found.
-export const fileAt = (path: string) => new File(Paths.document, `${path}.bin`);
+export const fileAt = (path: string) => new File(Paths.document, path);
 
 function discard(entry: File | Directory) {
   if (entry.exists) entry.delete();
