@@ -1,0 +1,138 @@
+import { goodsLineSchema } from '../consignment/goods';
+import { hashContent, sameContent } from '../hashing';
+import { LIMITS } from '../limits';
+import { Refusal } from '../refusal';
+import { faultOf } from '../typed/faults';
+import { fold } from '../typed/fold';
+import { COLUMN_TITLES, COLUMNS, type Column } from './columns';
+import { tripMatcher, type Directory, type Trip } from './matching';
+import { orderSchema, type Order } from './order';
+import { PROBLEMS_NAMED, type ImportPreview, type ImportProblem, type ImportRow } from './report';
+import {
+  decimalMarkOf,
+  findHeader,
+  headerProblems,
+  isBlank,
+  type Header,
+  type Sheet,
+  type SheetRow,
+} from './sheet';
+
+/** A consignment of the file. `identity` is the same whenever that consignment is imported. */
+export type Entry = Omit<ImportRow, 'id' | 'alreadyImported'> & { identity: string };
+export type Reading = Omit<ImportPreview, 'rows'> & { entries: Entry[] };
+
+const goodsSchema = goodsLineSchema.omit({ id: true });
+const TRIP_COLUMNS = COLUMNS.filter((column) => !(column in goodsSchema.shape));
+const IDENTITY_COLUMNS: Column[] = ['reference', 'shipperTaxId', 'consigneeTaxId'];
+
+/** Decimals kept of what Excel stored as a number. Three would read as grouped thousands. */
+const FIGURES = new Map<Column, number>([
+  ['packages', 4],
+  ['grossKg', 4],
+  ['price', 2],
+]);
+
+export const unreadable = (...problems: ImportProblem[]): Reading => ({
+  entries: [],
+  problems,
+  ignoredColumns: [],
+});
+
+const cellOf = (header: Header, { cells }: SheetRow, column: Column) =>
+  cells[header.columns.indexOf(column)] ?? '';
+
+function textOf(header: Header, row: SheetRow, column: Column): string {
+  const cell = cellOf(header, row, column);
+  if (typeof cell === 'number' && FIGURES.has(column)) return cell.toFixed(FIGURES.get(column));
+  return String(cell).normalize().trim();
+}
+
+/** A customer's reference names one trip, so a file that gained a driver since is no new order. */
+function identityOf(trip: Trip, goods: Entry['goodsLines'][number]): string {
+  const { reference, shipperId, consigneeId, plannedDate } = trip;
+  const route = { shipperId, consigneeId, plannedDate };
+  if (reference) return hashContent({ ...route, reference: fold(reference) });
+  const { loadAddress, unloadAddress, vehicleId, driver } = trip;
+  return hashContent({ ...route, loadAddress, unloadAddress, vehicleId, by: driver?.id, goods });
+}
+
+function readRows(header: Header, { rows, usualMark }: Sheet, directory: Directory) {
+  const figures = rows.flatMap((row) => [...FIGURES.keys()].map((key) => cellOf(header, row, key)));
+  const schema = orderSchema(decimalMarkOf(figures, usualMark));
+  const matchTrip = tripMatcher(directory);
+  const found = new Map<string, { entry: Entry; order: Order }>();
+  const problems: ImportProblem[] = [];
+
+  function readRow(row: SheetRow): void {
+    const complain = (column: Column | undefined, cause: ImportProblem['cause'], detail = {}) => {
+      const title = column && header.titles[header.columns.indexOf(column)];
+      problems.push({
+        row: row.row,
+        column: column ? (title ?? COLUMN_TITLES[column].es) : null,
+        cause,
+        value: column && textOf(header, row, column).slice(0, 80),
+        ...detail,
+      });
+    };
+    if (!row.cells.slice(header.titles.length).every(isBlank)) {
+      return complain(undefined, 'extra_cells');
+    }
+
+    const { data: order, error } = schema.safeParse(
+      Object.fromEntries(COLUMNS.map((column) => [column, textOf(header, row, column)])),
+    );
+    for (const issue of error?.issues ?? []) {
+      const { fault, limit } = faultOf(issue);
+      const column = COLUMNS.find((key) => key === issue.path[0]);
+      complain(column, fault, { limit });
+    }
+    const trip = order && matchTrip(order, complain);
+    if (!order || !trip) return;
+
+    const goods = goodsSchema.parse(order);
+    const identity = identityOf(trip, goods);
+    const first = found.get(identity);
+    if (!first) {
+      found.set(identity, {
+        order,
+        entry: { ...trip, row: row.row, identity, goodsLines: [goods] },
+      });
+      return;
+    }
+
+    // A further row of one consignment adds a line of goods. It may leave the trip's cells blank.
+    const { goodsLines, row: otherRow } = first.entry;
+    TRIP_COLUMNS.filter((column) => !IDENTITY_COLUMNS.includes(column) && order[column])
+      .filter((column) => !sameContent([order[column]], [first.order[column]]))
+      .forEach((column) => complain(column, 'differs_from_row', { otherRow }));
+    if (goodsLines.length >= LIMITS.goodsLines) {
+      complain('reference', 'too_many_goods', { limit: LIMITS.goodsLines });
+    } else if (goodsLines.some((line) => sameContent(line, goods))) {
+      complain('reference', 'repeated_row', { otherRow });
+    } else goodsLines.push(goods);
+  }
+
+  for (const row of rows) if (problems.length < PROBLEMS_NAMED) readRow(row);
+  const faulty = new Set(problems.map(({ row }) => row));
+  const entries = [...found.values()].map(({ entry }) => entry);
+  return { problems, entries: entries.filter(({ row }) => !faulty.has(row)) };
+}
+
+/** The consignments that a sheet orders, and the row, column and cause of each problem in it. */
+export function readOrders(sheet: Sheet, directory: Directory): Reading {
+  const header = findHeader(sheet.rows);
+  if (!header) return unreadable({ row: null, column: null, cause: 'no_header' });
+  const problems = headerProblems(header);
+  if (problems.length > 0) return unreadable(...problems);
+
+  const rows = sheet.rows.filter(({ row }) => row > header.row);
+  if (rows.length === 0) return unreadable({ row: null, column: null, cause: 'no_rows' });
+  if (rows.length > LIMITS.importRows) {
+    throw new Refusal('too_large', `An import takes at most ${LIMITS.importRows} rows`);
+  }
+  return {
+    ...readRows(header, { ...sheet, rows }, directory),
+    ignoredColumns: header.titles.filter((title, index) => title && !header.columns[index]),
+  };
+}

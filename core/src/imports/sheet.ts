@@ -1,0 +1,69 @@
+import { parseDecimal, type DecimalMark } from '../typed/number';
+import { COLUMN_TITLES, columnTitled, REQUIRED_COLUMNS, type Column } from './columns';
+import type { ImportProblem } from './report';
+
+/** A number is one that Excel stored as such, so nothing in it is ambiguous. */
+export type Cell = string | number;
+
+export interface SheetRow {
+  /** As the spreadsheet numbers it. */
+  row: number;
+  cells: Cell[];
+}
+
+/** A file's rows that hold anything. */
+export interface Sheet {
+  rows: SheetRow[];
+  /** What the kind of file suggests, as semicolons do a decimal comma. */
+  usualMark?: DecimalMark;
+}
+
+export interface Header {
+  row: number;
+  titles: string[];
+  /** For each title; undefined where it is not one of ours. */
+  columns: (Column | undefined)[];
+}
+
+/** How many rows of titles and remarks may stand above the header. */
+export const ROWS_ABOVE_HEADER = 20;
+
+export const isBlank = (cell: Cell): boolean => String(cell).trim() === '';
+
+const knownColumns = ({ columns }: Header) => columns.filter(Boolean).length;
+
+/** The row near the top that names the most columns, if any names two. */
+export function findHeader(rows: SheetRow[]): Header | undefined {
+  return rows
+    .slice(0, ROWS_ABOVE_HEADER + 1)
+    .map(({ row, cells }) => {
+      const titles = cells.map((cell) => String(cell).trim());
+      return { row, titles, columns: titles.map(columnTitled) };
+    })
+    .filter((header) => knownColumns(header) > 1)
+    .sort((left, right) => knownColumns(right) - knownColumns(left))[0];
+}
+
+export function headerProblems({ row, titles, columns }: Header): ImportProblem[] {
+  const missing = REQUIRED_COLUMNS.filter((column) => !columns.includes(column))
+    .map((column) => COLUMN_TITLES[column])
+    .map(({ es, en }) => ({ row, column: `${es} / ${en}`, cause: 'missing_column' as const }));
+  const repeated = titles
+    .filter((_, index) => columns[index] && columns.indexOf(columns[index]) < index)
+    .map((column) => ({ row, column, cause: 'repeated_column' as const }));
+  return [...missing, ...repeated];
+}
+
+/** The decimal mark that these figures prove, else `usualMark`; none when they use both. */
+export function decimalMarkOf(figures: Cell[], usualMark?: DecimalMark): DecimalMark | undefined {
+  const marks = new Set<DecimalMark>();
+  for (const figure of figures) {
+    if (typeof figure === 'number') continue;
+    const bare = figure.replace(/[^\d.,]/g, '');
+    const [, lastMark, decimals] = /([.,])(\d+)$/.exec(bare) ?? [];
+    if (!decimals || typeof parseDecimal(bare) !== 'number') continue;
+    const groupsThousands = bare.split(lastMark ?? '').length > 2;
+    marks.add((lastMark === ',') === groupsThousands ? '.' : ',');
+  }
+  return marks.size > 1 ? undefined : ([...marks][0] ?? usualMark);
+}
