@@ -129,14 +129,17 @@ export function renderEcmrHtml(consignment: Consignment, images: InlineImages): 
         ${ecmrStyle(name)}
       </head>
       <body>
-        <div class="row">
+        <div class="part row">
           <div class="column">${note.partiesAndPlaces.map(plainBox)}</div>
           <div class="column">${masthead(note)}${note.carriage.map(plainBox)}</div>
         </div>
-        ${reservationsBox(note)}${goodsTable(note)}
-        <div class="row whole">${plainBox(note.agreement)}</div>
-        <div class="row whole">${note.particulars.map(plainBox)}</div>
-        <div class="whole">
+        <div class="part">${reservationsBox(note)}</div>
+        ${goodsTable(note)}
+        <div class="part whole">
+          ${plainBox(note.agreement)}
+          <div class="row">${note.particulars.map(plainBox)}</div>
+        </div>
+        <div class="part whole">
           <div class="row law">${plainBox(note.law)}${plainBox(note.issue)}</div>
           <div class="row">${note.signatureBoxes.map((box) => signatureBox(box, images))}</div>
         </div>

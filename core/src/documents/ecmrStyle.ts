@@ -19,7 +19,7 @@ export const ecmrStyle = (footer: string) => html.raw`<style>
   }
   * { box-sizing: border-box; margin: 0; }
   body {
-    padding: 1px 1px 0;
+    padding: 0 1px;
     font: 9pt/1.3 Helvetica, Arial, sans-serif;
     color: ${ink};
     overflow-wrap: anywhere;
@@ -33,18 +33,20 @@ export const ecmrStyle = (footer: string) => html.raw`<style>
   p > span { white-space: pre-line; }
   small, figcaption { font-size: 7pt; font-weight: normal; color: ${soft}; }
   code { display: block; width: 32.5ch; font: 7pt/1.2 "Courier New", monospace; }
-  .strong, .warning, .totals { font-weight: bold; }
+  .strong, .totals, :is(td, .reservation) .warning { font-weight: bold; }
   .warning, .warning small { color: ${stop}; }
   .fine { font-size: 7pt; }
   .fine i { margin-top: 0.7mm; color: ${soft}; }
 
+  .part { border: solid ${pen}; border-width: 1px 0 0 1px; }
+  body > * + * { margin-top: 1.2mm; }
   .row, .column { display: flex; }
   .row > * { flex: 1 1 0; min-width: 0; }
   .column { flex-direction: column; }
   .column > * { flex-grow: 1; }
-  .law > :last-child { flex: 0 0 calc(100% / 3 + 1px); }
+  .law > :last-child { flex: 0 0 calc(100% / 3); }
   .whole, .reservation, .annex, tr, figure { break-inside: avoid; }
-  section { min-height: 12mm; margin: -1px 0 0 -1px; padding: 1.4mm 2mm 1.8mm; border: 1px solid ${pen}; }
+  section { min-height: 10mm; padding: 1.3mm 2mm 1.4mm; border: solid ${pen}; border-width: 0 1px 1px 0; }
   h2 { display: flex; align-items: baseline; margin-bottom: 0.8mm; font-size: 7pt; color: ${pen}; text-align: left; }
   h2 b { flex: none; margin-right: 1.5mm; font-size: 10pt; line-height: 1; }
 
@@ -53,26 +55,26 @@ export const ecmrStyle = (footer: string) => html.raw`<style>
   h1 i { font-size: 8pt; }
   .number { margin: 3mm 0; font-size: 15pt; font-weight: bold; }
   .number em { margin-right: 1mm; padding: 1mm 3mm; border: 2px solid; border-radius: 50%; font-size: 13pt; color: ${pen}; }
-  .stamp { display: inline-block; padding: 1mm 2mm; border: 2px solid; font-size: 8pt; font-weight: bold; text-transform: uppercase; }
+  .stamp { display: inline-block; margin-bottom: 1mm; padding: 1mm 2mm; border: 2px solid; font-size: 8pt; font-weight: bold; text-transform: uppercase; }
   .delivered { color: ${ok}; }
   .copy { flex: 0 0 28mm; text-align: center; line-height: 1.15; }
   .copy svg { display: block; width: 28mm; height: 28mm; }
 
-  table { width: calc(100% + 1px); margin: -1px 0 0 -1px; border-collapse: collapse; table-layout: fixed; }
+  table { width: 100%; border-collapse: collapse; table-layout: fixed; }
   th, td { padding: 1mm 2mm; border: 1px solid ${pen}; vertical-align: top; }
   th { padding-top: 1.4mm; }
   th:nth-child(1) { width: 18%; }
   th:nth-child(2) { width: 12%; }
   th:nth-child(3), th:nth-child(5) { width: 14%; }
   tr:nth-last-child(n + 3) td { border-bottom-color: ${rule}; }
-  tr:first-child:nth-last-child(2) td { height: 14mm; }
   .figure { text-align: right; }
   .totals { background: ${tile}; break-before: avoid; }
 
   .reservation { display: flex; }
+  .reservation p { display: inline-block; margin-right: 3mm; }
   .reservation > b { flex: 0 0 8mm; }
   .reservation + .reservation { margin-top: 1mm; padding-top: 1mm; border-top: 1px solid ${rule}; }
-  .ink { height: 22mm; margin: 1.5mm 0; line-height: 22mm; text-align: center; color: ${soft}; }
+  .ink { height: 20mm; margin: 1.5mm 0; line-height: 20mm; text-align: center; color: ${soft}; }
   img { display: block; width: 100%; height: 100%; object-fit: contain; }
 
   .annex { padding-top: 4mm; }
