@@ -1,4 +1,5 @@
-import type { Device, Fix, LocationAccess } from '@arriero/mobile/services/device/device';
+import type { Fix } from '@arriero/core/location/fix';
+import type { Device, LocationAccess } from '@arriero/mobile/services/device/device';
 
 /** The world around a simulated phone, as the workbench or a test sets it. */
 export interface Switches {
@@ -8,6 +9,8 @@ export interface Switches {
   system: Device['system'];
   /** Whether links such as `waze:` and `geo:` find an app. */
   navigatorApps: boolean;
+  /** Without one, an Android build has no map. */
+  mapKey: boolean;
   locationAccess: LocationAccess;
   /** What the system's location prompt is answered with. */
   locationAnswer: LocationAccess;
@@ -23,6 +26,7 @@ export const INITIAL_SWITCHES: Switches = {
   storageFull: false,
   system: 'android',
   navigatorApps: true,
+  mapKey: true,
   locationAccess: 'undetermined',
   locationAnswer: 'granted',
   position: { lat: 39.1511, lng: -0.4347, accuracyM: 8 },

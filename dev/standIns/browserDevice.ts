@@ -56,7 +56,9 @@ export const browserDevice: Device = {
   recognizer,
   views: {
     SignatureCanvas: signatureCanvasOn(SignatureFrame),
-    Map: OfflineMap,
+    get Map() {
+      return switches().mapKey ? OfflineMap : null;
+    },
     PdfView,
     DatePicker,
   },

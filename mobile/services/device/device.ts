@@ -1,11 +1,13 @@
 import type { ComponentType, Ref } from 'react';
 import type { FileType } from '@arriero/core/files';
+import type { Fix } from '@arriero/core/location/fix';
+import type { PhoneSystem } from '@arriero/core/navigation/directions';
 import type { Recognition } from '@arriero/core/scan/recognition';
 
 /** Everything that differs between a phone and a browser. An entry point hands it to `App`. */
 export interface Device {
   /** Decides which maps app is the phone's own. */
-  system: 'android' | 'ios';
+  system: PhoneSystem;
   secrets: Secrets;
   files: Files;
   printer: Printer;
@@ -49,14 +51,6 @@ export interface Printer {
 
 export interface Sharing {
   sharePdf(path: string, fileName: string): Promise<void>;
-}
-
-export interface Fix {
-  lat: number;
-  lng: number;
-  accuracyM: number;
-  /** Epoch milliseconds. */
-  takenAt: number;
 }
 
 export type LocationAccess = 'undetermined' | 'granted' | 'approximate' | 'denied' | 'servicesOff';

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 import type { LocationAccess, Locator } from './device';
 
 // The library's two intervals combine as "and", so it reports every fix and the sampler chooses.
@@ -20,7 +21,17 @@ async function accessOf(permission: Location.LocationPermissionResponse): Promis
 
 export const location: Locator = {
   access: async () => accessOf(await Location.getForegroundPermissionsAsync()),
-  requestAccess: async () => accessOf(await Location.requestForegroundPermissionsAsync()),
+
+  async requestAccess() {
+    const permission = await Location.requestForegroundPermissionsAsync();
+    const access = await accessOf(permission);
+    if (access !== 'servicesOff' || Platform.OS !== 'android') return access;
+    // Android can turn location on from a dialog, which rejects when it is declined.
+    return Location.enableNetworkProviderAsync().then(
+      () => accessOf(permission),
+      () => access,
+    );
+  },
 
   async watch(onFix, onError) {
     const watcher = await Location.watchPositionAsync(
