@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import { userSchema, type User } from '@arriero/core/accounts/account';
+import type { NewUser, UserEdit } from '@arriero/core/accounts/administration';
+import { Refusal } from '@arriero/core/refusal';
+import { hash } from '@node-rs/argon2';
+import type { CompanyScope } from '../database/database';
+import { isUniqueViolation } from '../database/errors';
+import { recordChanges } from '../feed/changes';
+import { found } from '../http/errors';
+
+const USER_COLUMNS = userSchema.keyof().options;
+
+export const selectUsers = ({ db, companyId }: CompanyScope) =>
+  db.selectFrom('appUser').select(USER_COLUMNS).where('companyId', '=', companyId).orderBy('name');
+
+export const getUser = async (scope: CompanyScope, id: string): Promise<User> =>
+  found(await selectUsers(scope).where('id', '=', id).executeTakeFirst(), 'user');
+
+function refuseTakenEmail(error: unknown): never {
+  if (!isUniqueViolation(error)) throw error;
+  const message = 'Another user has this e-mail';
+  throw new Refusal('duplicate', message, { fields: [{ path: 'email', message }] });
+}
+
+const updateUser = ({ db, companyId }: CompanyScope, id: string) =>
+  db.updateTable('appUser').where('companyId', '=', companyId).where('id', '=', id);
+
+const deleteSessions = ({ db, companyId }: CompanyScope, userId: string) =>
+  db.deleteFrom('session').where('companyId', '=', companyId).where('userId', '=', userId);
+
+export async function createUser(
+  { db, companyId }: CompanyScope,
+  { password, ...details }: NewUser,
+): Promise<User> {
+  return db
+    .insertInto('appUser')
+    .values({ ...details, companyId, id: randomUUID(), passwordHash: await hash(password) })
+    .returning(USER_COLUMNS)
+    .executeTakeFirstOrThrow()
+    .catch(refuseTakenEmail);
+}
+
+export async function editUser(scope: CompanyScope, id: string, edit: UserEdit): Promise<User> {
+  const { db, companyId } = scope;
+  // Edits take turns, so that two admins cannot each remove the other.
+  await db
+    .selectFrom('company')
+    .select('id')
+    .where('id', '=', companyId)
+    .forNoKeyUpdate()
+    .execute();
+  const before = await getUser(scope, id);
+  const user = { ...before, ...edit };
+  const { role, name, email, disabled } = user;
+  await updateUser(scope, id)
+    .set({ role, name, email, disabled })
+    .execute()
+    .catch(refuseTakenEmail);
+  await selectUsers(scope)
+    .where('role', '=', 'admin')
+    .where('disabled', '=', false)
+    .executeTakeFirstOrThrow(() => new Refusal('last_admin', 'A company needs one active admin'));
+
+  // A disabled user's logins are kept only to tell their phones why; none comes back to life.
+  if (before.disabled && !disabled) await deleteSessions(scope, id).execute();
+  await recordChanges(scope, [{ audience: id, entity: 'profile', id }]);
+  return user;
+}
+
+/** Ends every login of the user, except the one to keep. */
+export async function setPassword(
+  scope: CompanyScope,
+  id: string,
+  password: string,
+  sessionToKeep = '',
+): Promise<void> {
+  const passwordHash = await hash(password);
+  found(
+    await updateUser(scope, id).set({ passwordHash }).returning('id').executeTakeFirst(),
+    'user',
+  );
+  await deleteSessions(scope, id).where('id', '<>', sessionToKeep).execute();
+  scope.audiences.add(id);
+}
+
+export async function setSavedSignature(
+  scope: CompanyScope,
+  id: string,
+  fileId: string | null,
+): Promise<void> {
+  await updateUser(scope, id).set({ savedSignatureFileId: fileId }).execute();
+  await scope.db
+    .updateTable('upload')
+    .set({ savedSignature: true })
+    .where('companyId', '=', scope.companyId)
+    .where('userId', '=', id)
+    .where('fileId', '=', fileId)
+    .execute();
+  await recordChanges(scope, [{ audience: id, entity: 'profile', id }]);
+}

@@ -1,0 +1,95 @@
+import { LIMITS } from '@arriero/core/limits';
+import { invalidInput, Refusal } from '@arriero/core/refusal';
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import { serializerCompiler } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import { AccessTokens } from './accounts/accessTokens';
+import { accountAdminRoutes } from './accounts/adminRoutes';
+import { authRoutes } from './accounts/authRoutes';
+import { panelAuthRoutes } from './accounts/panelAuthRoutes';
+import { complianceRoutes } from './compliance/routes';
+import type { Config } from './config';
+import type { Database } from './database/database';
+import { directoryRoutes } from './directory/routes';
+import { expenseRoutes } from './expenses/routes';
+import { exportRoutes } from './exports/routes';
+import { fileRoutes } from './files/routes';
+import { guardRoutes } from './http/access';
+import { sendError } from './http/errors';
+import { loggerOptions, logRequest } from './http/logging';
+import { openApiOptions } from './http/openApi';
+import { serviceRoutes } from './http/serviceRoutes';
+import { importRoutes } from './imports/routes';
+import { noteRoutes } from './notes/routes';
+import { panelRoutes } from './panel/routes';
+import { positionRoutes } from './positions/routes';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    config: Config;
+    database: Database;
+    accessTokens: AccessTokens;
+  }
+}
+
+const FEATURES = [
+  serviceRoutes,
+  authRoutes,
+  panelAuthRoutes,
+  accountAdminRoutes,
+  fileRoutes,
+  directoryRoutes,
+  importRoutes,
+  exportRoutes,
+  expenseRoutes,
+  positionRoutes,
+  noteRoutes,
+  complianceRoutes,
+  panelRoutes,
+];
+
+// The panel downloads files with its token and shows them from blob: addresses.
+const CONTENT_POLICY = {
+  imgSrc: ["'self'", 'data:', 'blob:'],
+  frameSrc: ['blob:'],
+  objectSrc: ['blob:'],
+  upgradeInsecureRequests: null,
+};
+
+export function buildApp(config: Config, database: Database): FastifyInstance {
+  const app = Fastify({
+    logger: loggerOptions(config.logLevel),
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.trustedProxies || false,
+    bodyLimit: LIMITS.jsonBodyBytes,
+    frameworkErrors: sendError,
+    // Fastify's own 503 is not in our error shape, and the database outlives the last request.
+    return503OnClosing: false,
+  });
+  app.decorate('config', config);
+  app.decorate('database', database);
+  app.decorate('accessTokens', new AccessTokens(config.authSecret));
+
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+    const { data, error } = schema.safeParse(input);
+    return error ? { error: invalidInput(error) } : { value: data };
+  });
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found', 'No such route');
+  });
+  app.addHook('onResponse', logRequest);
+
+  app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY } });
+  app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  app.register(multipart);
+  app.register(swagger, openApiOptions);
+  guardRoutes(app);
+  for (const routes of FEATURES) app.register(routes);
+  return app;
+}
