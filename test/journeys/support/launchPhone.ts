@@ -2,8 +2,8 @@ import type { Browser, ViewportSize } from '@playwright/test';
 import type { Language } from '@arriero/core/language';
 import { printToPdf } from '@arriero/dev/host/chromium';
 import { createPhoneServer } from '@arriero/dev/host/phoneServer';
-import { EXPORT_FOLDER } from '@arriero/dev/host/webExport';
 import { SWITCHES_KEY, type Switches } from '@arriero/dev/phone/protocol';
+import { APP_EXPORT } from './build';
 import { Phone } from './Phone';
 
 export const LOCALES = { en: 'en-GB', es: 'es-ES' };
@@ -31,7 +31,7 @@ export async function launchPhone(browser: Browser, apiUrl: string, options: Pho
   const server = await createPhoneServer({
     apiUrl,
     printer: { toPdf: (html) => printToPdf(browser, html) },
-    app: { exportFolder: EXPORT_FOLDER },
+    app: { exportFolder: APP_EXPORT },
   });
   const origin = await server.listen({ host: '127.0.0.1' });
   const localStorage = [{ name: SWITCHES_KEY, value: JSON.stringify(switches) }];
