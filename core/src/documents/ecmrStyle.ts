@@ -1,7 +1,7 @@
 import { html } from '@remix-run/html-template';
 import preset from '../../tailwindPreset.json';
 
-const { ink, soft, rule, tile, ok, stop, pen } = preset.theme.colors;
+const { ink, soft, rule, tile, ok, stop, pen, pad } = preset.theme.colors;
 
 /** Every character as an escape, so that no text can end the string or the style sheet. */
 const cssString = (text: string) =>
@@ -32,7 +32,7 @@ export const ecmrStyle = (footer: string) => html.raw`<style>
   :is(h1, th, .fine, .stamp, .copy) i::before { content: none; }
   p > span { white-space: pre-line; }
   small, figcaption { font-size: 7pt; font-weight: normal; color: ${soft}; }
-  code { display: block; width: 32.5ch; font: 7pt/1.2 "Courier New", monospace; }
+  code { display: block; width: 32.5ch; font-family: inherit; font-size: 7pt; }
   .strong, .totals, :is(td, .reservation) .warning { font-weight: bold; }
   .warning, .warning small { color: ${stop}; }
   .fine { font-size: 7pt; }
@@ -74,7 +74,7 @@ export const ecmrStyle = (footer: string) => html.raw`<style>
   .reservation p { display: inline-block; margin-right: 3mm; }
   .reservation > b { flex: 0 0 8mm; }
   .reservation + .reservation { margin-top: 1mm; padding-top: 1mm; border-top: 1px solid ${rule}; }
-  .ink { height: 20mm; margin: 1.5mm 0; line-height: 20mm; text-align: center; color: ${soft}; }
+  .ink { height: 22mm; margin: 1.2mm 0; padding: 1.5mm; background: ${pad}; line-height: 19mm; text-align: center; color: ${soft}; }
   img { display: block; width: 100%; height: 100%; object-fit: contain; }
 
   .annex { padding-top: 4mm; }
