@@ -35,3 +35,6 @@ export const doubtfulFields = ({ confidence }: Recognition): string[] =>
   Object.entries(confidence)
     .filter(([, level]) => level < TRUSTED_FROM)
     .map(([path]) => path);
+
+export const trustedCount = ({ confidence }: Recognition): number =>
+  Object.values(confidence).filter((level) => level >= TRUSTED_FROM).length;

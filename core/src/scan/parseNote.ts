@@ -1,0 +1,66 @@
+import { distance } from 'fastest-levenshtein';
+import type { Address } from '../consignment/places';
+import { fold } from '../typed/fold';
+import { boxesOf } from './layout/boxes';
+import { MAX_WORDS, type TextLine } from './layout/page';
+import { NOTHING_READ, type Recognition } from './recognition';
+import { readDate } from './values/date';
+import { readGoods } from './values/goods';
+import { readParty, readPlace } from './values/party';
+import { readPlates } from './values/plates';
+import { doubtful, type Reading, type Readings } from './values/reading';
+import { readReference } from './values/reference';
+
+export const fitsOnAPage = (lines: TextLine[]): boolean =>
+  lines.reduce((sum, { words }) => sum + words.length, 0) <= MAX_WORDS;
+
+/** A place is often its party's own address, so the two readings check and complete each other. */
+function compare(party: Readings<Address>, place: Readings<Address>): void {
+  for (const field of ['address', 'postcode', 'town'] as const) {
+    const [ofParty, ofPlace] = [party[field]?.value, place[field]?.value];
+    if (!ofParty || !ofPlace) continue;
+    const slips = distance(fold(ofParty), fold(ofPlace));
+    if (slips === 0 && field === 'town') {
+      place.country ??= party.country;
+      party.country ??= place.country;
+    } else if (slips > 0 && slips <= Math.ceil(ofParty.length / 8)) {
+      party[field] = doubtful(ofParty);
+      place[field] = doubtful(ofPlace);
+    }
+  }
+}
+
+/** Reads a CMR form or a plain "label: value" note, in Spanish, English or French. */
+export function parseNote(lines: TextLine[]): Recognition {
+  if (!fitsOnAPage(lines)) return NOTHING_READ;
+  const boxes = boxesOf(lines);
+  const shipper = readParty(boxes, 'shipper', 'supplier');
+  const consignee = readParty(boxes, 'consignee', 'customer');
+  const load = readPlace(boxes, 'load');
+  const unload = readPlace(boxes, 'unload');
+  compare(shipper, load);
+  compare(consignee, unload);
+
+  const confidence: Recognition['confidence'] = {};
+  function valuesOf<Fields>(prefix: string, readings: Readings<Fields>): Partial<Fields> {
+    const values: Partial<Fields> = {};
+    for (const field in readings) {
+      const reading: Reading<Fields[typeof field]> | undefined = readings[field];
+      if (!reading) continue;
+      values[field] = reading.value;
+      confidence[prefix + field] = reading.confidence;
+    }
+    return values;
+  }
+
+  const fields = {
+    ...valuesOf('', { reference: readReference(boxes), date: readDate(boxes) }),
+    shipper: valuesOf('shipper.', shipper),
+    consignee: valuesOf('consignee.', consignee),
+    load: valuesOf('load.', load),
+    unload: valuesOf('unload.', unload),
+    goods: readGoods(boxes).map((line, index) => valuesOf(`goods.${index}.`, line)),
+    ...valuesOf('', readPlates(boxes)),
+  };
+  return { fields, confidence };
+}
