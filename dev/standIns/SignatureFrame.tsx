@@ -9,7 +9,6 @@ const BRIDGE = 'window.ReactNativeWebView = { postMessage: (data) => parent.post
 /** What the library puts in its page's blanks when a prop is left out. */
 const LIBRARY_DEFAULTS = {
   autoClear: false,
-  backgroundColor: 'rgba(255,255,255,0)',
   dataURL: '""',
   dotSize: 'null',
   minDistance: 5,

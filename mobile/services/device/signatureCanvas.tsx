@@ -3,6 +3,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { useImperativeHandle, useRef, useState, type ComponentType, type Ref } from 'react';
 import { View } from 'react-native';
 import type { SignatureViewProps, SignatureViewRef } from 'react-native-signature-canvas';
+import { colors } from '@/utils/colors';
 import type { Drawing, SignatureCanvasProps } from './device';
 
 /** What we use of react-native-signature-canvas. */
@@ -24,6 +25,8 @@ const LARGEST_PNG: Size = { width: 420, height: 160 };
 const SHEET_OPTIONS = {
   imageType: 'image/png',
   trimWhitespace: true,
+  // A transparent image would cost a second image, its mask, in the PDF.
+  backgroundColor: colors.pad,
   minWidth: 1.4,
   maxWidth: 2.6,
   webviewContainerStyle: { backgroundColor: 'transparent' },
