@@ -33,7 +33,7 @@ export async function launchPhone(browser: Browser, apiUrl: string, options: Pho
     printer: { toPdf: (html) => printToPdf(browser, html) },
     app: { exportFolder: APP_EXPORT },
   });
-  const origin = await server.listen({ host: '127.0.0.1' });
+  const origin = await server.listen({ host: '127.0.0.1', port: 0 });
   const localStorage = [{ name: SWITCHES_KEY, value: JSON.stringify(switches) }];
   const context = await browser.newContext({
     viewport: size,
