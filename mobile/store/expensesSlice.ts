@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const expensesSlice = createSlice({ name: 'expenses', initialState: {}, reducers: {} });

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const locationSlice = createSlice({ name: 'location', initialState: {}, reducers: {} });

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const notesSlice = createSlice({ name: 'notes', initialState: {}, reducers: {} });
