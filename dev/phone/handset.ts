@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import {
   INITIAL_SWITCHES,
   SWITCHES_KEY,
-  type FlipRequest,
+  type PhoneCommand,
   type PhoneEvent,
   type Switches,
 } from './protocol';
@@ -28,6 +28,18 @@ export async function flip(changes: Partial<Switches>) {
 const applyCoverage = () =>
   fetch('/phone/coverage', { method: switches().coverage ? 'PUT' : 'DELETE' });
 
+/** Fills and sends the sign-in form, if it is on show, as a password manager would. */
+function typeLogin(values: string[]) {
+  const fields = [...document.querySelectorAll('input')];
+  if (fields.length !== values.length || !fields.some(({ type }) => type === 'email')) return;
+  fields.forEach((field, index) => {
+    // React ignores a value that is set through the element's own property.
+    Reflect.set(HTMLInputElement.prototype, 'value', values[index], field);
+    field.dispatchEvent(new Event('input', { bubbles: true }));
+  });
+  fields.at(-1)?.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter', bubbles: true }));
+}
+
 /** Lets the workbench (by message), and a test or the console (by `flip`), set the switches. */
 export function connectSwitches() {
   // react-native-web's AppState reads this.
@@ -36,8 +48,10 @@ export function connectSwitches() {
     configurable: true,
   });
   Object.assign(window, { flip });
-  window.addEventListener('message', ({ source, data }: MessageEvent<FlipRequest>) => {
-    if (source === window.parent && data.kind === 'flip') void flip(data.changes);
+  window.addEventListener('message', ({ source, data }: MessageEvent<PhoneCommand>) => {
+    if (source !== window.parent) return;
+    if (data.kind === 'flip') void flip(data.changes);
+    if (data.kind === 'signIn') typeLogin(data.values);
   });
   void applyCoverage();
   void flip({ foreground: true });

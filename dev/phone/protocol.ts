@@ -44,7 +44,5 @@ export type PhoneEvent =
   | { kind: 'haptic' };
 
 /** What that window posts to the phone. */
-export interface FlipRequest {
-  kind: 'flip';
-  changes: Partial<Switches>;
-}
+export type PhoneCommand =
+  { kind: 'flip'; changes: Partial<Switches> } | { kind: 'signIn'; values: string[] };
