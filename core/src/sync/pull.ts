@@ -18,8 +18,6 @@ export const pullReplySchema = z.object({
   consignments: z.array(consignmentSchema),
   /** Consignments that this driver once held and another now holds. */
   withdrawnIds: z.array(id),
-  /** Consignments whose internal notes changed. Absent for a driver. */
-  notedIds: z.array(id).optional(),
   expenses: z.array(expenseSchema),
   deletedExpenseIds: z.array(id),
   clients: z.array(clientSchema),
