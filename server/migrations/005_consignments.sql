@@ -1,6 +1,10 @@
+create sequence consignment_ordinal;
+
 create table consignment (
   company_id uuid not null references company,
   id uuid not null,
+  -- Orders the consignments of one day, by arrival.
+  ordinal bigint not null default nextval('consignment_ordinal'),
   -- Not unique: a note recovered after a restore keeps the number that was signed.
   number text not null,
   source text not null check (source in ('panel', 'scan')),
@@ -35,10 +39,10 @@ create table consignment (
   foreign key (company_id, pdf_file_id) references file,
   foreign key (company_id, deca_file_id) references file
 );
-create index consignment_by_date on consignment (company_id, planned_date, id);
-create index consignment_by_status on consignment (company_id, status, planned_date, id);
-create index consignment_by_driver on consignment (company_id, driver_id, planned_date, id);
-create index consignment_flagged on consignment (company_id, planned_date, id) where flags <> '{}';
+create index consignment_by_date on consignment (company_id, planned_date, ordinal);
+create index consignment_by_status on consignment (company_id, status, planned_date, ordinal);
+create index consignment_by_driver on consignment (company_id, driver_id, planned_date, ordinal);
+create index consignment_flagged on consignment (company_id, planned_date, ordinal) where flags <> '{}';
 call isolate_by_company('consignment');
 
 create trigger never_removed before delete or truncate on consignment
@@ -119,7 +123,7 @@ create table public_link (
   token text collate "C" primary key,
   company_id uuid not null,
   consignment_id uuid not null,
-  foreign key (company_id, consignment_id) references consignment
+  foreign key (company_id, consignment_id) references consignment initially deferred
 );
 call isolate_by_company('public_link');
 create policy bearer on public_link for select
@@ -136,8 +140,8 @@ create table search_key (
   month date not null,
   key text collate "C" not null,
   planned_date date not null,
-  consignment_id uuid not null,
-  primary key (company_id, month, key, planned_date, consignment_id)
+  ordinal bigint not null,
+  primary key (company_id, month, key, planned_date, ordinal)
 );
 call isolate_by_company('search_key');
 
@@ -158,11 +162,11 @@ select company_id, id, json_build_object(
     'decaFileId', deca_file_id, 'revision', revision, 'version', version, 'updatedAt', updated_at,
     'signatures', array(
       select entry from signature s
-      where (s.company_id, s.consignment_id) = (c.company_id, c.id) order by ordinal
+      where (s.company_id, s.consignment_id) = (c.company_id, c.id) order by s.ordinal
     ),
     'reservationEntries', array(
       select entry from reservation r
-      where (r.company_id, r.consignment_id) = (c.company_id, c.id) order by ordinal
+      where (r.company_id, r.consignment_id) = (c.company_id, c.id) order by r.ordinal
     )
   )
 ) as record

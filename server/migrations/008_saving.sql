@@ -1,3 +1,19 @@
+-- A restored counter is behind the numbers that phones bring back.
+create function move_counter_past(company uuid, number text) returns void language sql as $$
+  insert into consignment_counter as counter
+  select company, part[1]::integer, part[2]::integer
+  from regexp_matches(number, '^([0-9]{4})-([0-9]{1,8})$') part
+  on conflict (company_id, year) do update
+  set last_serial = greatest(counter.last_serial, excluded.last_serial)
+$$;
+
+-- Null if the token leads to another consignment: the link is lost, and the signed work is not.
+create function claim_link(c consignment, link_token text) returns text language plpgsql as $$
+begin
+  insert into public_link values (link_token, c.company_id, c.id) on conflict do nothing;
+  return case when found then link_token end;
+end $$;
+
 -- Writes what the rules decided, in one round trip. src/consignments/write.ts builds `writes`.
 create function save_consignments(company uuid, writes jsonb) returns void language plpgsql as $$
 declare
@@ -8,7 +24,7 @@ begin
   for write in select jsonb_array_elements(writes) loop
     saved := jsonb_populate_record(null::consignment, write->'row');
 
-    if write ? 'readVersion' then
+    if write ? 'readSequence' then
       update consignment c set
         status = saved.status, terms = coalesce(saved.terms, c.terms),
         planned_date = saved.planned_date, timeline = saved.timeline,
@@ -18,25 +34,33 @@ begin
         revision = saved.revision, version = saved.version, updated_at = saved.updated_at,
         ended_at = coalesce(c.ended_at, saved.ended_at),
         chain_sequence = saved.chain_sequence, chain_hash = saved.chain_hash
-      where (c.company_id, c.id) = (company, saved.id) and c.version = (write->'readVersion')::integer;
+      where (c.company_id, c.id) = (company, saved.id)
+        and c.chain_sequence = (write->'readSequence')::integer
+      returning c.ordinal into saved.ordinal;
       if not found then
         raise serialization_failure using message = 'The consignment changed after it was read';
       end if;
     else
-      insert into consignment select saved.*;
-      insert into public_link
-      select token, company, saved.id from unnest(array[saved.copy_token, saved.deca_token]) token
-      where token is not null;
+      saved.ordinal := nextval('consignment_ordinal');
+      saved.copy_token := claim_link(saved, saved.copy_token);
+      saved.deca_token := claim_link(saved, saved.deca_token);
+      insert into consignment select saved.* on conflict do nothing;
+      if not found then
+        raise serialization_failure using message = 'The consignment was created meanwhile';
+      end if;
+      if 'recovered_from_phone' = any(saved.flags) then
+        perform move_counter_past(company, saved.number);
+      end if;
     end if;
 
     if write ? 'searchKeys' then
       former_date := write->>'formerDate';
       if former_date is not null then
         delete from search_key
-        where (company_id, month, consignment_id) = (company, month_of(former_date), saved.id);
+        where (company_id, month, ordinal) = (company, month_of(former_date), saved.ordinal);
       end if;
       insert into search_key
-      select company, month_of(saved.planned_date), key, saved.planned_date, saved.id
+      select company, month_of(saved.planned_date), key, saved.planned_date, saved.ordinal
       from jsonb_array_elements_text(write->'searchKeys') key;
     end if;
 

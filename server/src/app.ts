@@ -13,10 +13,13 @@ import { authRoutes } from './accounts/authRoutes';
 import { panelAuthRoutes } from './accounts/panelAuthRoutes';
 import { complianceRoutes } from './compliance/routes';
 import type { Config } from './config';
+import { consignmentAdminRoutes } from './consignments/adminRoutes';
+import { consignmentRoutes } from './consignments/routes';
 import type { Database } from './database/database';
 import { directoryRoutes } from './directory/routes';
 import { expenseRoutes } from './expenses/routes';
 import { exportRoutes } from './exports/routes';
+import { feedRoutes } from './feed/routes';
 import { fileRoutes } from './files/routes';
 import { guardRoutes } from './http/access';
 import { sendError } from './http/errors';
@@ -27,6 +30,7 @@ import { importRoutes } from './imports/routes';
 import { noteRoutes } from './notes/routes';
 import { panelRoutes } from './panel/routes';
 import { positionRoutes } from './positions/routes';
+import { syncRoutes } from './sync/routes';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -42,6 +46,10 @@ const FEATURES = [
   panelAuthRoutes,
   accountAdminRoutes,
   fileRoutes,
+  consignmentRoutes,
+  consignmentAdminRoutes,
+  syncRoutes,
+  feedRoutes,
   directoryRoutes,
   importRoutes,
   exportRoutes,

@@ -80,7 +80,6 @@ export async function setPassword(
     'user',
   );
   await deleteSessions(scope, id).where('id', '<>', sessionToKeep).execute();
-  scope.audiences.add(id);
 }
 
 export async function setSavedSignature(

@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { chainEvent, EMPTY_CHAIN } from '@arriero/core/audit/chain';
 import type { AuditEvent } from '@arriero/core/audit/event';
 import type { Change } from '@arriero/core/consignment/change';
-import { filesOfConsignment } from '@arriero/core/consignment/consignment';
+import { filesOfConsignment, type Consignment } from '@arriero/core/consignment/consignment';
 import { tokenOfLink } from '@arriero/core/consignment/links';
 import { hasEnded } from '@arriero/core/consignment/status';
 import { termsOf } from '@arriero/core/consignment/terms';
@@ -32,11 +32,9 @@ function chain({ before, consignment, events }: Outcome, userId: string | null):
   );
 }
 
-/** The office and the driver hear of it; so does a driver who loses it, or works on it after that. */
-function feedChanges({ before, consignment }: Outcome, userId: string | null): FeedChange[] {
-  const { id, status, driverId, custody } = consignment;
-  const concerned = [driverId, before?.consignment.driverId, userId];
-  const drivers = custody.map((held) => held.driverId).filter((held) => concerned.includes(held));
+/** The office hears of it, and so does every driver who has held it. */
+function feedChanges({ id, status, driverId, custody }: Consignment): FeedChange[] {
+  const drivers = custody.map((held) => held.driverId);
   const isCurrentFor = (audience: string) =>
     !hasEnded(status) && [OFFICE, driverId].includes(audience);
   return [...new Set([OFFICE, ...drivers])].map((audience) => ({
@@ -57,7 +55,7 @@ function toWrite(outcome: Outcome, userId: string | null) {
   const hasNewTerms = consignment.revision !== before?.revision;
   const attached = before ? filesOfConsignment(before) : [];
   return {
-    readVersion: before?.version,
+    readSequence: outcome.before?.head.sequence,
     row: {
       company_id: consignment.companyId,
       id: consignment.id,
@@ -95,7 +93,7 @@ function toWrite(outcome: Outcome, userId: string | null) {
       (fileId) => !attached.includes(fileId),
     ),
     events,
-    changes: feedChanges(outcome, userId),
+    changes: feedChanges(consignment),
   };
 }
 

@@ -1,0 +1,89 @@
+import type { SearchQuery, SearchReply } from '@arriero/core/consignment/search';
+import { calendarDate } from '@arriero/core/fields';
+import { Refusal } from '@arriero/core/refusal';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { CompanyScope } from '../database/database';
+import { loadConsignments } from './load';
+import { toSearchKey } from './searchKeys';
+
+interface Match {
+  id: string;
+  plannedDate: string;
+  ordinal: string;
+}
+
+const pageSchema = z.tuple([calendarDate, z.string().regex(/^\d{1,18}$/)]);
+
+/** The stretch of the list, newest first, that is still to be read. */
+function inRange({ from = '-infinity', to = 'infinity', page }: SearchQuery) {
+  const inDates = sql<boolean>`planned_date between ${from} and ${to}`;
+  if (!page) return inDates;
+  const [date, ordinal] = pageSchema.safeParse(page.split('.')).data ?? [];
+  if (!date) throw new Refusal('invalid', "page: expected an earlier reply's nextPage");
+  // The plain bound on the date is what lets the index scan start there.
+  return sql<boolean>`
+    ${inDates} and planned_date <= ${date} and (planned_date, ordinal) < (${date}, ${ordinal})`;
+}
+
+function filtered({ db, companyId }: CompanyScope, { status, driverId, flagged }: SearchQuery) {
+  return db
+    .selectFrom('consignment')
+    .select(['id', 'plannedDate', 'ordinal'])
+    .where((eb) => eb.and({ companyId, status, driverId }))
+    .$if(flagged === true, (query) => query.where(sql<boolean>`flags <> '{}'`));
+}
+
+const matchByFilters = (scope: CompanyScope, query: SearchQuery): Promise<Match[]> =>
+  filtered(scope, query)
+    .where(inRange(query))
+    .orderBy('plannedDate', 'desc')
+    .orderBy('ordinal', 'desc')
+    .limit(query.limit)
+    .execute();
+
+/** Goes back a month at a time, and stops as soon as the page is full. */
+async function matchByKey(scope: CompanyScope, query: SearchQuery, key: string): Promise<Match[]> {
+  const { db, companyId } = scope;
+  const range = sql`company_id = ${companyId} and ${inRange(query)}`;
+  const hitIfItPasses = filtered(scope, query)
+    .where(sql<boolean>`(planned_date, ordinal) = (hit.planned_date, hit.ordinal)`)
+    .limit(1);
+  const { rows } = await sql<Match>`
+    select page.* from generate_series(
+      (select month_of(max(planned_date))::timestamp from consignment where ${range}),
+      (select month_of(min(planned_date))::timestamp from consignment where ${range}),
+      '-1 month'
+    ) with ordinality as months (start, age), lateral (
+      select passed.* from (
+        select distinct planned_date, ordinal from search_key
+        where ${range} and month = months.start::date and starts_with(key, ${key})
+        order by planned_date desc, ordinal desc
+      ) hit, lateral ${hitIfItPasses} passed
+      order by hit.planned_date desc, hit.ordinal desc limit ${query.limit}
+    ) page
+    order by age, planned_date desc, ordinal desc limit ${query.limit}
+  `.execute(db);
+  return rows;
+}
+
+/** One page, latest planned date first. */
+export async function searchConsignments(
+  scope: CompanyScope,
+  query: SearchQuery,
+): Promise<Omit<SearchReply, 'cursor'>> {
+  const { q, limit } = query;
+  const key = toSearchKey(q ?? '');
+  if (q && !key) return { consignments: [], nextPage: null };
+
+  const oneMore = { ...query, limit: limit + 1 };
+  const matches = await (key ? matchByKey(scope, oneMore, key) : matchByFilters(scope, oneMore));
+  const last = matches.length > limit ? matches[limit - 1] : undefined;
+  return {
+    consignments: await loadConsignments(
+      scope,
+      matches.slice(0, limit).map(({ id }) => id),
+    ),
+    nextPage: last ? `${last.plannedDate}.${last.ordinal}` : null,
+  };
+}
