@@ -19,7 +19,7 @@ function setUp({ startMs = 0, failures = 0 } = {}) {
   const seen = {
     seconds: [] as number[],
     whereabouts: null as Fix | null,
-    troubles: 0,
+    errors: 0,
     mostAlive: 0,
   };
   const watch = async (onFix: (fix: Fix) => void) => {
@@ -32,7 +32,7 @@ function setUp({ startMs = 0, failures = 0 } = {}) {
   const tracker = createTracker({ watch } as any, {
     onSample: ({ takenAt }) => seen.seconds.push((takenAt - NOON) / 1000),
     onWhereabouts: (fix) => (seen.whereabouts = fix),
-    onTrouble: () => seen.troubles++,
+    onError: () => seen.errors++,
   });
 
   /** A fix each second, to the watchers that `heard` lets through. */
@@ -90,7 +90,7 @@ test('a watcher that fails to start is reported and tried again', async () => {
   const { tracker, seen, receive } = setUp({ failures: 1 });
   tracker.obey(DRIVING);
   await receive(1);
-  expect(seen.troubles).toBe(1);
+  expect(seen.errors).toBe(1);
   await receive(40);
   expect(seen.seconds).toEqual([30]);
 });

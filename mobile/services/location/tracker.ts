@@ -14,8 +14,8 @@ export interface TrackerListener {
   onSample(fix: Fix, trips: Trip[]): void;
   /** Where the phone is now; null once that is no longer known. */
   onWhereabouts(fix: Fix | null): void;
-  /** The watcher failed or fell silent, so the driver may have taken its access away. */
-  onTrouble(): void;
+  /** The watcher failed, so the driver may have taken its access away. */
+  onError(): void;
 }
 
 /** Gives the sampler its clock, its timer and the phone's watcher, and does as it says. */
@@ -24,7 +24,7 @@ export function createTracker(locator: Locator, listener: TrackerListener) {
   let lag: ReceiverLag | null = null;
   let whereabouts: Fix | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const watcher = createWatcher(locator, hear, listener.onTrouble);
+  const watcher = createWatcher(locator, hear, listener.onError);
 
   function hear(received: Fix) {
     const read = onPhoneClock(received, lag, Date.now());
@@ -40,7 +40,6 @@ export function createTracker(locator: Locator, listener: TrackerListener) {
     clearTimeout(timer);
     if (state) timer = setTimeout(() => send({ type: 'timer' }), timerDelay(state, now));
     if (transition.watcher) watcher[transition.watcher]();
-    if (transition.watcher && event.type === 'timer') listener.onTrouble();
     if (state && transition.record) listener.onSample(transition.record, state.trips);
 
     const known = state?.fix && isFresh(state.fix, now) ? state.fix : null;
