@@ -1,4 +1,4 @@
-import type { Browser } from 'playwright-core';
+import { chromium, type Browser } from 'playwright-core';
 import which from 'which';
 import { SetupError } from './SetupError';
 
@@ -23,6 +23,10 @@ export function chromiumOptions() {
   }
   return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
 }
+
+/** Whoever launches it closes it, also on Ctrl-C. */
+export const launchChromium = () =>
+  chromium.launch({ ...chromiumOptions(), handleSIGINT: false, handleSIGTERM: false });
 
 /** Prints HTML as a phone's print service does, with no network. */
 export async function printToPdf(browser: Browser, html: string) {
