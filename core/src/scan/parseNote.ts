@@ -1,8 +1,9 @@
 import { distance } from 'fastest-levenshtein';
 import type { Address } from '../consignment/places';
 import { fold } from '../typed/fold';
-import { boxesOf } from './layout/boxes';
+import { boxesAbout, boxesOf, type Box } from './layout/boxes';
 import { MAX_WORDS, type TextLine } from './layout/page';
+import type { Topic } from './layout/vocabulary';
 import { NOTHING_READ, type Recognition } from './recognition';
 import { readDate } from './values/date';
 import { readGoods } from './values/goods';
@@ -30,16 +31,21 @@ function compare(party: Readings<Address>, place: Readings<Address>): void {
   }
 }
 
+/** One end of the trip. `either` is a label such as "From", which may name its party or its place. */
+function readEnd(boxes: Box[], partyTopics: Topic[], placeTopic: Topic, either: Topic) {
+  const namesParty = boxesAbout(boxes, ...partyTopics).length > 0;
+  const party = readParty(boxes, ...(namesParty ? partyTopics : [either]));
+  const place = readPlace(boxes, placeTopic, ...(namesParty ? [either] : []));
+  compare(party, place);
+  return [party, place] as const;
+}
+
 /** Reads a CMR form or a plain "label: value" note, in Spanish, English or French. */
 export function parseNote(lines: TextLine[]): Recognition {
   if (!fitsOnAPage(lines)) return NOTHING_READ;
   const boxes = boxesOf(lines);
-  const shipper = readParty(boxes, 'shipper', 'supplier');
-  const consignee = readParty(boxes, 'consignee', 'customer');
-  const load = readPlace(boxes, 'load');
-  const unload = readPlace(boxes, 'unload');
-  compare(shipper, load);
-  compare(consignee, unload);
+  const [shipper, load] = readEnd(boxes, ['shipper', 'supplier'], 'load', 'from');
+  const [consignee, unload] = readEnd(boxes, ['consignee', 'customer'], 'unload', 'to');
 
   const confidence: Recognition['confidence'] = {};
   function valuesOf<Fields>(prefix: string, readings: Readings<Fields>): Partial<Fields> {

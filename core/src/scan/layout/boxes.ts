@@ -8,6 +8,7 @@ export interface Box {
   /** Absent for text that stands under no label. */
   topic?: Topic;
   label: string;
+  row: number;
   entries: Entry[];
 }
 
@@ -104,9 +105,10 @@ export function boxesOf(lines: TextLine[]): Box[] {
       else members.set(piece, [piece]);
     }
   }
-  return [...members].map(([{ label }, pieces]) => ({
+  return [...members].map(([{ label, row }, pieces]) => ({
     topic: label?.topic,
     label: label?.text ?? '',
+    row,
     entries: entriesOf(pieces),
   }));
 }

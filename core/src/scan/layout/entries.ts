@@ -1,4 +1,4 @@
-import { letterWidth, median } from './page';
+import { letterWidth } from './page';
 import { soundsPrinted } from './phrases';
 import type { Piece } from './pieces';
 import type { Part } from './vocabulary';
@@ -29,15 +29,13 @@ function isFormText({ value }: Piece): boolean {
 /** The lines of a label that were too small to be read come out as noise above the value. */
 function withoutSmallPrint<Value extends Piece>(values: Value[]): Value[] {
   const lower = values.slice(Math.floor(values.length / 2));
-  const height = median(lower.map((value) => value.height));
-  const width = median(lower.map(letterWidth));
-  const first = values.findIndex(
-    (value) =>
-      value.label ||
-      value.height > SMALL_PRINT_RATIO * height ||
-      letterWidth(value) > SMALL_PRINT_RATIO * width,
-  );
-  return values.slice(Math.max(first, 0));
+  const isSmall = (value: Value) =>
+    lower.every(
+      (other) =>
+        value.height < SMALL_PRINT_RATIO * other.height &&
+        letterWidth(value) < SMALL_PRINT_RATIO * letterWidth(other),
+    );
+  return values.slice(values.findIndex((value) => value.label || !isSmall(value)));
 }
 
 /** What was filled into a box, without what the form itself prints. */

@@ -9,6 +9,7 @@ export interface Phrase {
   /** Where it ends in the text. */
   end: number;
   slips: number;
+  isOneWord: boolean;
 }
 
 const WORD = /n\.?\s?[º°ª*?]|[\p{L}\p{N}]+/giu;
@@ -58,10 +59,12 @@ export function leadingPhrase(text: string): Phrase | undefined {
     if (!read || /^\d+$/.test(word)) break;
     if (!wordKey) continue;
     const end = index + word.length;
-    for (const { key, meaning, use } of ENTRIES) {
+    // The start of a code, such as "CMR-0451".
+    if (/^[/-]\d/.test(text.slice(end, end + 2))) break;
+    for (const { key, words, meaning, use } of ENTRIES) {
       const slips = slipsBetween(read, key, text[end] === ':' ? 1 : 0);
       if (slips === undefined || key.length - 2 * slips <= bestScore) continue;
-      best = { meaning, use, end, slips };
+      best = { meaning, use, end, slips, isOneWord: words.length === 1 };
       bestScore = key.length - 2 * slips;
     }
   }

@@ -1,4 +1,4 @@
-import { knownLabel, nextLabelAt, unknownLabel, type Label } from './labels';
+import { knownLabel, leadingLabel, nextLabelAt, type Label } from './labels';
 import { letterWidth, type Cell } from './page';
 import { leadingPhrase } from './phrases';
 import { isColumn, isTopic } from './vocabulary';
@@ -14,25 +14,15 @@ function piecesOfCell(cell: Cell): Piece[] {
   const xAt = (offset: number) => cell.left + offset * letterWidth(cell);
   for (let start = 0; start < cell.text.length;) {
     const rest = cell.text.slice(start);
-    const label = knownLabel(rest) ?? (isValueThenPart(rest) ? undefined : unknownLabel(rest));
+    const label = leadingLabel(rest);
     const valueStart = label?.text.length ?? 0;
-    const text = rest.slice(
-      0,
-      valueStart + (nextLabelAt(rest.slice(valueStart)) ?? Infinity) || Infinity,
-    );
+    const end = valueStart + (nextLabelAt(rest.slice(valueStart)) ?? rest.length);
+    const text = end > 0 ? rest.slice(0, end) : rest;
     const value = text.slice(valueStart).trim();
     pieces.push({ ...cell, text, label, value, left: xAt(start), right: xAt(start + text.length) });
     start += text.length;
   }
   return pieces;
-}
-
-/** "Acme S.L. CIF:" is not one label. */
-function isValueThenPart(text: string): boolean {
-  const at = nextLabelAt(text);
-  return (
-    at !== undefined && at < text.indexOf(':') && knownLabel(text.slice(at))?.part !== undefined
-  );
 }
 
 /** Joins a label to the number and the colon that stand apart from it. */
@@ -56,17 +46,14 @@ function isBoxNumber(before: Cell | undefined, cell: Cell, after: Cell): boolean
 }
 
 function isTableHead(row: Piece[]): boolean {
-  const columns = row.filter(({ label, text }) => isColumn(label?.topic) && !text.includes(':'));
-  const isLabelAndValuePairs = row.every(
-    ({ label }, index) => Boolean(label) === (index % 2 === 0),
+  if (row.some(({ text, value }) => text.includes(':') || /^\d[\d.,\s]*(kg)?$/i.test(value)))
+    return false;
+  const isLabelValuePairs =
+    row.length % 2 === 0 && row.every(({ label }, index) => !label === (index % 2 === 1));
+  const columns = row.filter(
+    ({ label, text }) => isColumn(label?.topic) || /^(kgs?|kilos)\b/i.test(text),
   );
-  const hasFigures = row.some(({ value }) => /^\d[\d.,\s]*(kg)?$/i.test(value));
-  const namesUnit = row.length > 2 && row.some(({ text }) => /^(kgs?|kilos)\.?$/i.test(text));
-  return (
-    !hasFigures &&
-    ((columns.length > 1 && !(isLabelAndValuePairs && row.length % 2 === 0)) ||
-      (columns.length > 0 && namesUnit))
-  );
+  return columns.length > 1 && !isLabelValuePairs;
 }
 
 /** Over a table, every cell is a label, even "Palés" or a word that we do not know. */

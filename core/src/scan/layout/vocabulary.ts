@@ -5,7 +5,7 @@
 export interface Wording {
   /** A label even when its value follows with nothing between them. */
   anywhere?: string;
-  /** Could also begin a value, as in "Origen Gourmet S.L.". */
+  /** Could also begin a value, as in "Empresa Molina S.L.". */
   alone?: string;
   /** Could also be a whole value, as "Palés" is. */
   withColon?: string;
@@ -14,12 +14,13 @@ export interface Wording {
 /** The columns of a goods table. */
 export const COLUMNS = {
   description: {
-    anywhere: `naturaleza de la mercancía, descripción de la mercancía, tipo de mercancía,
+    anywhere: `mercancía, goods, marchandise, naturaleza y peso de la mercancía,
+      naturaleza de la mercancía, descripción de la mercancía, tipo de mercancía,
       nature of the goods, description of goods, goods description, nature de la marchandise,
       désignation des marchandises, Bezeichnung des Gutes, natura della merce,
       natureza da mercadoria, aard der goederen, rodzaj towaru`,
-    alone: `mercancía, mercancías, descripción, naturaleza, producto, artículo, concepto, contenido,
-      goods, description, commodity, product, contents, marchandise, marchandises, désignation,
+    alone: `mercancías, descripción, naturaleza, producto, artículo, concepto, contenido,
+      description, commodity, product, contents, marchandises, désignation,
       nature, produit`,
     withColon: 'cargo, material, item, items, article',
   },
@@ -63,7 +64,6 @@ export const TOPICS = {
   supplier: {
     anywhere: "cargador contractual, empresa cargadora, donneur d'ordre",
     alone: 'cargador, proveedor, exportador, supplier, exporter, chargeur, fournisseur',
-    withColon: 'from, ship from',
   },
   consignee: {
     anywhere: `destinatario, consignatario, datos del destinatario, consignee, destinataire,
@@ -71,12 +71,13 @@ export const TOPICS = {
     alone: 'receptor, receiver, recipient',
   },
   /** Stands for the consignee on a note that names none. */
-  customer: {
-    alone: 'cliente, comprador, customer, buyer, client, ship to',
-    withColon: 'to, para',
-  },
+  customer: { alone: 'cliente, comprador, customer, buyer, client' },
+  /** The parties on a note that names them no other way, and else the places. */
+  from: { alone: 'ship from', withColon: 'from, desde' },
+  to: { alone: 'ship to', withColon: 'to, para, hasta' },
   load: {
-    anywhere: `lugar de carga, lugar y fecha de carga, lugar y fecha de carga de la mercancía,
+    anywhere: `origen, fecha y lugar de carga, date and place of loading, date et lieu de chargement,
+      lugar de carga, lugar y fecha de carga, lugar y fecha de carga de la mercancía,
       lugar de origen, lugar de recogida, punto de carga, dirección de carga, carga de la mercancía,
       toma en carga de la mercancía, recepción de la mercancía, place of loading, loading place,
       loading point, loading address, place and date of loading, place of taking over,
@@ -86,12 +87,14 @@ export const TOPICS = {
       lieu et date de la prise en charge de la marchandise, prise en charge de la marchandise,
       Ort und Tag der Übernahme des Gutes, Übernahme des Gutes, luogo e data della presa in carico,
       local de carga`,
-    alone: `origen, carga, recogida, cargar en, origin, loading, collection, pickup, collect from,
+    alone: `carga, recogida, cargar en, origin, loading, collection, pickup, collect from,
       loaded at, origine, chargement, enlèvement, prise en charge, départ, Ladeort`,
-    withColon: 'load, desde',
+    withColon: 'load',
   },
   unload: {
-    anywhere: `lugar de entrega, lugar de entrega de la mercancía, lugar previsto para la entrega,
+    anywhere: `destino, destination, fecha y lugar de entrega, fecha y lugar de descarga,
+      lugar y fecha de descarga, place and date of delivery, date et lieu de livraison,
+      lugar de entrega, lugar de entrega de la mercancía, lugar previsto para la entrega,
       lugar de descarga, lugar y fecha de entrega, lugar de destino, punto de descarga,
       punto de entrega, dirección de entrega, entrega de la mercancía, place of delivery,
       place of delivery of the goods, place designated for delivery, place of unloading,
@@ -100,9 +103,9 @@ export const TOPICS = {
       lieu prévu pour la livraison de la marchandise, livraison de la marchandise,
       Auslieferungsort des Gutes, Ablieferung des Gutes, luogo previsto per la consegna,
       local de entrega, local de descarga`,
-    alone: `destino, descarga, entrega, entregar en, destination, unloading, delivery, deliver to,
+    alone: `descarga, entrega, entregar en, unloading, delivery, deliver to,
       livraison, déchargement, arrivée, Entladeort`,
-    withColon: 'unload, drop off, hasta',
+    withColon: 'unload, drop off',
   },
   loadDate: {
     anywhere: `fecha de carga, fecha de recogida, fecha del transporte, fecha de salida,
@@ -134,6 +137,7 @@ export const TOPICS = {
   trailer: {
     alone: 'remolque, semirremolque, trailer, semi-trailer, remorque, semi-remorque, Anhänger',
   },
+  total: { alone: 'total, totales, totals, totaux' },
   /** Boxes that a draft does not need. Knowing them keeps their content out of the others. */
   other: {
     anywhere: `transportista, porteador, porteadores sucesivos, transportistas sucesivos,
@@ -149,7 +153,7 @@ export const TOPICS = {
       prescriptions d'affranchissement, remboursement, à payer par, marchandises reçues,
       date de livraison, date de déchargement, ce transport est soumis, Frachtführer,
       beigefügte Dokumente, Anweisungen des Absenders, Unterschrift`,
-    alone: `conductor, firma, fdo, recibí, reservas, reembolso, documentos, notas, total, totales,
+    alone: `conductor, firma, fdo, recibí, reservas, reembolso, documentos, notas,
       driver, haulier, remarks, notes, documents, signed, received by, chauffeur, conducteur,
       observations, réserves`,
   },
@@ -181,6 +185,10 @@ export const PARTS = {
 /** Words that only ever continue a label. */
 export const SMALL_PRINT = `almacén dépôt entrepôt m3 aprox approx prevista previsto efectivo datos
   details transportada intracommunautaire stamp timbre nome indirizzo morada naam adres`;
+
+/** What ends the name of a company. */
+export const LEGAL_FORM =
+  /[\s,](?:S\.? ?Coop(?:\. ?(?:V|And))?|S\.? ?A\.? ?R\.? ?L|S\.? ?[LA](?:\.? ?[USTL])?|S\.?[rp]\.?[lA]|C\.B|SASU|EURL|SNC|GmbH(?: & Co\.? KG)?|AG|Ltda?|Limited|PLC|Lda|[BN]\.?V|Sp\. z o\.o)\.?(?=[\s,;(]|$)/i;
 
 export type Topic = keyof typeof TOPICS;
 export type Part = keyof typeof PARTS;

@@ -111,9 +111,16 @@ function splitAtTown(segments: string[]): Split {
   return { street, town };
 }
 
+/** "Onda Castellón" is a town and its province; "Humanes de Madrid" is all town. */
+function splitOffProvince(segment: string): string[] {
+  const [, town = '', last = ''] = /^(\d{5} \D+) (\S+)$/.exec(segment) ?? [];
+  return isProvince(last) && !/ (de|del|la|a)$/i.test(town) ? [town, last] : [segment];
+}
+
 /** An address from its segments, in the order that they are written. */
 export function readAddress(segments: string[]): Readings<Address> {
-  const { country, rest } = takeCountry(segments);
+  const { country, rest: postal } = takeCountry(segments);
+  const rest = postal.flatMap(splitOffProvince);
   const { street, town, postcode, postalCountry } = splitAtPostcode(rest) ?? splitAtTown(rest);
   const address = street.join(', ');
   const implied = postalCountry ?? ([...rest, town ?? ''].some(isProvince) ? 'ES' : undefined);

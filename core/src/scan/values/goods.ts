@@ -1,5 +1,5 @@
 import { LIMITS } from '../../limits';
-import type { Box } from '../layout/boxes';
+import { boxesAbout, type Box } from '../layout/boxes';
 import { isColumn } from '../layout/vocabulary';
 import { isPackaging, readPackages, readProse, readWeight, type GoodsReadings } from './goodsText';
 import { doubtful, likely, wording } from './reading';
@@ -41,6 +41,7 @@ function goodsByRow(boxes: Box[]): GoodsReadings[] {
       rows.set(row, outranks ? merge(read, known) : merge(known, read));
     }
   }
+  for (const { row } of boxesAbout(boxes, 'total')) rows.delete(row);
   return [...rows]
     .sort(([a], [b]) => a - b)
     .map(([, goods]) => goods)

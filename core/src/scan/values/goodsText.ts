@@ -53,7 +53,8 @@ function kilos(figure: string, unit: string): Reading<number> | undefined {
 
 /** The value under a label of weight, which may be what names the unit. */
 export function readWeight(text: string, label: string): GoodsReadings {
-  const [written, figure, unit] = FIGURE.exec(mendFigures(text)) ?? [];
+  const [written, figure, unit] =
+    FIGURE.exec(mendFigures(text).replace(/[:-](?=\d{3}\b)|[.,] (?=\d{3}\b)/, '.')) ?? [];
   if (!figure) return { grossKg: readProse(text).grossKg };
   const grossKg = kilos(figure, unit ?? label);
   return {

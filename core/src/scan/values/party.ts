@@ -2,14 +2,12 @@ import type { Address } from '../../consignment/places';
 import type { Party } from '../../consignment/terms';
 import { boxesAbout, type Box } from '../layout/boxes';
 import type { Entry } from '../layout/entries';
-import type { Part, Topic } from '../layout/vocabulary';
+import { LEGAL_FORM, type Part, type Topic } from '../layout/vocabulary';
 import { readAddress, segmentsOf, STREET_WORD } from './address';
 import { withoutDates } from './date';
 import { likely, wording, type Readings } from './reading';
 import { countryOfTaxId, readTaxId, TAX_ID } from './taxId';
 
-const LEGAL_FORM =
-  /[\s,](?:S\.? ?Coop(?:\. ?(?:V|And))?|S\.? ?A\.? ?R\.? ?L|S\.? ?[LA](?:\.? ?[USTL])?|S\.?[rp]\.?[lA]|C\.B|SASU|EURL|SNC|GmbH(?: & Co\.? KG)?|AG|Ltda?|Limited|PLC|Lda|[BN]\.?V|Sp\. z o\.o)\.?(?=[\s,;(]|$)/i;
 const CONTACT =
   /\b(?:tel|tél|tlf|tfno|fax|phone)\b[\s.:]*[+\d][\d\s().-]*|\+\d[\d ]{8,}|[\w.-]+@\S+|www\.\S+/gi;
 const WRITING_ORDER: (Part | undefined)[] = [
@@ -87,5 +85,5 @@ export function readParty(boxes: Box[], ...topics: Topic[]): Readings<Party> {
   };
 }
 
-export const readPlace = (boxes: Box[], topic: Topic): Readings<Address> =>
-  readAddress(postalLines(entriesAbout(boxes, [topic])).flatMap(segmentsOf));
+export const readPlace = (boxes: Box[], ...topics: Topic[]): Readings<Address> =>
+  readAddress(postalLines(entriesAbout(boxes, topics)).flatMap(segmentsOf));
