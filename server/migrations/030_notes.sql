@@ -7,6 +7,7 @@ create table note (
   text text,
   created_at timestamptz not null default now(),
   edited_at timestamptz,
+  edit_ids uuid[] not null default '{}',
   primary key (company_id, consignment_id, id),
   foreign key (company_id, consignment_id) references consignment,
   foreign key (company_id, author_id) references app_user

@@ -15,7 +15,10 @@ export const noteSchema = z.object({
 export type Note = z.infer<typeof noteSchema>;
 
 export const newNoteSchema = noteSchema.pick({ id: true, text: true });
-export const noteEditSchema = noteSchema.pick({ text: true });
+export const noteEditSchema = noteSchema.pick({ text: true }).extend({
+  /** An edit that names itself is applied once, so a delayed copy cannot undo a later edit. */
+  editId: id.optional(),
+});
 
 /** The reply to any write. Once deleted, a note stays deleted whatever is replayed. */
 export const noteReplySchema = z.union([noteSchema, z.object({ id, deleted: z.literal(true) })]);

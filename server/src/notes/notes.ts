@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import type { Note, NoteReply } from '@arriero/core/notes/note';
 import { Refusal } from '@arriero/core/refusal';
+import { sql } from 'kysely';
 import type { CompanyScope } from '../database/database';
 import { OFFICE, recordChanges } from '../feed/changes';
 import { found } from '../http/errors';
@@ -77,14 +79,18 @@ export async function addNote(scope: CompanyScope, key: NoteKey, text: string): 
 export async function rewriteNote(
   scope: CompanyScope,
   key: NoteKey,
-  text: string | null,
+  { text, editId = randomUUID() }: { text: string | null; editId?: string },
 ): Promise<NoteReply> {
   await scope.db
     .updateTable('note')
-    .set({ text, editedAt: new Date() })
+    .set({
+      text,
+      editedAt: sql`case when text = ${text} then edited_at else now() end`,
+      editIds: sql`array_append(edit_ids, ${editId})`,
+    })
     .where((row) => row.and({ ...key, companyId: scope.companyId }))
     .where('text', 'is not', null)
-    .where('text', 'is distinct from', text)
+    .where(sql<boolean>`${editId} <> all(edit_ids)`)
     .execute();
   await tellOffice(scope, key);
   return toReply(await getOwnNote(scope, key));

@@ -13,14 +13,11 @@ import { addNote, listNotes, rewriteNote } from './notes';
 
 const noteParams = idParams.extend({ noteId: id });
 
-function rewrite(
-  request: FastifyRequest<{ Params: z.infer<typeof noteParams> }>,
-  text: string | null,
-) {
-  const { params, user } = request;
-  const key = { consignmentId: params.id, id: params.noteId, authorId: user.id };
-  return request.inCompany((scope) => rewriteNote(scope, key, text));
-}
+const keyOf = ({ params, user }: FastifyRequest<{ Params: z.infer<typeof noteParams> }>) => ({
+  consignmentId: params.id,
+  id: params.noteId,
+  authorId: user.id,
+});
 
 export const noteRoutes: Routes = async (app) => {
   const config = { roles: ['supervisor'] } as const;
@@ -65,12 +62,12 @@ export const noteRoutes: Routes = async (app) => {
         response,
       },
     },
-    (request) => rewrite(request, request.body.text),
+    (request) => request.inCompany((scope) => rewriteNote(scope, keyOf(request), request.body)),
   );
 
   app.delete(
     '/consignments/:id/notes/:noteId',
     { config, schema: { summary: "Delete one's own note", params: noteParams, response } },
-    (request) => rewrite(request, null),
+    (request) => request.inCompany((scope) => rewriteNote(scope, keyOf(request), { text: null })),
   );
 };

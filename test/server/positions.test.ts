@@ -1,31 +1,26 @@
 import { randomUUID } from 'node:crypto';
 import type { Consignment } from '@arriero/core/consignment/consignment';
 import { deliveryStep, recoverySteps } from '@arriero/core/sync/steps';
+import { purgeOldPositions } from '@arriero/server/positions/positions';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import {
   assignedConsignment,
-  drive,
+  digestOf,
+  LOADING,
   sign,
   stamp,
   startLoading,
-  startTransit,
-  type Act,
-} from '@arriero/test/samples/consignments';
-import type { Actor } from '@arriero/test/support/client';
-import { createTestCompany, type TestCompany } from '@arriero/test/support/company';
-import { uniquePdf, uniquePng } from '@arriero/test/support/files';
-import { startTestServer, type TestServer } from '@arriero/test/support/server';
-import { afterAll, afterEach, beforeAll, beforeEach, expect, test, vi } from 'vitest';
-import { purgeOldPositions } from './positions';
+} from '../samples/consignments';
+import type { Actor } from '../support/client';
+import { createTestCompany } from '../support/company';
+import { decide, push, work } from '../support/work';
+import { company, server, useServer } from './harness';
 
 const DAY = 24 * 60;
-let server: TestServer;
-let company: TestCompany;
 let start: number;
 
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.stop());
-beforeEach(async () => {
-  company = await createTestCompany(server);
+useServer();
+beforeEach(() => {
   start = Date.now();
   vi.useFakeTimers({ toFake: ['Date'], now: start });
 });
@@ -60,18 +55,9 @@ const keptMinutes = async ({ id }: Consignment) =>
 
 const trucks = async () => (await company.office.get('/positions/latest')).trucks;
 
-async function work(start: Consignment, acts: Act[]) {
-  const { consignment, steps } = drive(start, acts, company.driver.user);
-  await company.driver.post('/sync', { items: steps });
-  return consignment;
-}
-const loading = async () => work(await company.createConsignment(), [startLoading]);
-
-async function decide({ id }: Consignment, decision: 'assign' | 'cancel', driver?: Actor) {
-  const { version } = await company.admin.get(`/consignments/${id}`);
-  const body = { version, reason: 'Dispatch', driverId: driver?.user.id };
-  await company.admin.post(`/admin/consignments/${id}/${decision}`, body);
-}
+const loading = async () => work(company.driver, await company.createConsignment(), [startLoading]);
+const handOver = (consignment: Consignment, { user }: Actor) =>
+  decide(company.admin, consignment, 'assign', { driverId: user.id });
 
 test('a batch that is sent again doubles nothing', async () => {
   const consignment = await loading();
@@ -90,12 +76,12 @@ test("only the times when a driver held the load are kept, and the map shows the
   const { driver, otherDriver } = company;
   const consignment = await loading();
   waitUntil(3);
-  await decide(consignment, 'assign', otherDriver);
+  await handOver(consignment, otherDriver);
   await send(driver, positionsAt(consignment, [-1, 2]));
   expect(await trucks()).toMatchObject([{ driverId: otherDriver.user.id, position: null }]);
 
   waitUntil(6);
-  await decide(consignment, 'assign', driver);
+  await handOver(consignment, driver);
   waitUntil(10);
   await send(driver, positionsAt(consignment, [4, 7]));
   await send(otherDriver, positionsAt(consignment, [1, 5, 8]));
@@ -118,7 +104,7 @@ test.each([0, DAY, -DAY])(
   async (error) => {
     const consignment = await loading();
     waitUntil(5);
-    await decide(consignment, 'cancel');
+    await decide(company.admin, consignment, 'cancel');
     waitUntil(10);
     await send(company.driver, positionsAt(consignment, [-2, 1, 4, 6, 9], error), error);
     expect(await keptMinutes(consignment)).toEqual([1, 4]);
@@ -133,16 +119,11 @@ test.each([0, DAY, -DAY])(
     const timeline = { draft: minute(1 + error), assigned: minute(1 + error) };
     const scan = { ...assignedConsignment(), source: 'scan' as const, copyUrl: null, timeline };
     waitUntil(10);
-    await driver.post('/sync', { items: recoverySteps(scan, randomUUID) });
-    const imageFileId = await driver.upload(uniquePng());
-    const docHash = await driver.upload(uniquePdf());
-    await work(await driver.get(`/consignments/${scan.id}`), [
-      startLoading,
-      sign('shipper', { imageFileId }),
-      sign('driver', { imageFileId }),
-      startTransit,
-      sign('consignee', { imageFileId }),
-      (consignment) => deliveryStep(consignment, docHash, stamp(minute(5 + error))),
+    await push(driver, recoverySteps(scan, randomUUID));
+    await work(driver, await driver.get(`/consignments/${scan.id}`), [
+      ...LOADING,
+      sign('consignee'),
+      (consignment) => deliveryStep(consignment, digestOf(''), stamp(minute(5 + error))),
     ]);
     await send(driver, positionsAt(scan, [0, 2, 4, 6], error), error);
     expect(await keptMinutes(scan)).toEqual([2, 4]);

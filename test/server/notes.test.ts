@@ -1,16 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { createTestCompany, type TestCompany } from '@arriero/test/support/company';
-import { startTestServer, type TestServer } from '@arriero/test/support/server';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
+import { company, server, useServer } from './harness';
 
-let server: TestServer;
-let company: TestCompany;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  company = await createTestCompany(server);
-});
-afterAll(() => server.stop());
+useServer();
 
 async function newThread() {
   const consignment = await company.createConsignment();
@@ -44,6 +36,14 @@ test('a replayed note neither doubles nor undoes its edit', async () => {
   await supervisor.post(path, note);
   await supervisor.put(notePath, { text: 'Paid' });
   expect(await read()).toEqual([edited]);
+});
+
+test('a delayed copy of an edit does not undo the edit after it', async () => {
+  const { path, note, notePath, read } = await newThread();
+  await company.supervisor.post(path, note);
+  const [first, second] = ['First', 'Second'].map((text) => ({ text, editId: randomUUID() }));
+  for (const edit of [first, second, first]) await company.supervisor.put(notePath, edit);
+  expect(await read()).toMatchObject([{ text: 'Second' }]);
 });
 
 test('no replay brings a deleted note back, and its words are gone', async () => {
