@@ -14,6 +14,7 @@ export const LIMITS = {
   importBytes: 10 * MEGABYTE,
   importUnpackedBytes: 100 * MEGABYTE,
   importRows: 10_000,
+  consignmentsPerEvidenceFile: 10_000,
   positionRetentionDays: 90,
   phoneHistoryDays: 90,
   heldPullSeconds: 25,

@@ -53,7 +53,7 @@ export type Flag = z.infer<typeof flagSchema>;
 export const consignmentSchema = termsSchema.extend({
   id,
   companyId: id,
-  number: requiredText(40),
+  number: requiredText(35),
   source: z.enum(['panel', 'scan']),
   status: statusSchema,
   timeline: timelineSchema,

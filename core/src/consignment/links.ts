@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export type LinkKind = 'copy' | 'deca';
+export const linkKindSchema = z.enum(['copy', 'deca']);
+export type LinkKind = z.infer<typeof linkKindSchema>;
 
 /** At least 32 random hex digits, or as many base64url characters. */
 export const linkTokenSchema = z.string().regex(/^[\w-]{32,64}$/, 'Expected a link token');

@@ -1,0 +1,41 @@
+import { linkKindSchema, linkTokenSchema } from '@arriero/core/consignment/links';
+import rateLimit from '@fastify/rate-limit';
+import { z } from 'zod';
+import { found } from '../http/errors';
+import type { Routes } from '../http/routes';
+import { fileNameOf } from './fileName';
+import { followLink } from './links';
+import { noticePage } from './noticePage';
+
+const REQUESTS_PER_MINUTE = 120;
+const DOCUMENT = { copy: 'e-CMR', deca: 'DeCA' } as const;
+const PAGE = 'text/html; charset=utf-8';
+
+export const linkRoutes: Routes = async (app) => {
+  app.addHook('onRequest', async (_, reply) => {
+    reply.headers({ 'x-robots-tag': 'noindex, nofollow', 'cache-control': 'no-store' });
+  });
+  await app.register(rateLimit, { max: REQUESTS_PER_MINUTE, timeWindow: '1 minute' });
+
+  for (const kind of linkKindSchema.options) {
+    app.get(
+      `/${kind}/:token`,
+      {
+        config: { roles: 'public' },
+        schema: { summary: `The ${DOCUMENT[kind]} as a PDF, for whoever holds its QR code`, params: z.object({ token: linkTokenSchema }) },
+      },
+      async ({ params, headers }, reply) => {
+        const target = await followLink(app.database, kind, params.token);
+        if (!target && headers.accept?.includes('text/html')) {
+          return reply.status(404).type(PAGE).send(noticePage('unknown'));
+        }
+        const { number, status, file } = found(target, 'document');
+        if (!file) return reply.type(PAGE).send(noticePage(status === 'cancelled' ? 'cancelled' : 'notYet', number));
+        return reply
+          .type(file.type)
+          .header('content-disposition', `inline; filename="${DOCUMENT[kind]}-${fileNameOf(number)}.pdf"`)
+          .send(file.bytes);
+      },
+    );
+  }
+};
