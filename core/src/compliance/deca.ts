@@ -26,10 +26,13 @@ export type DecaData = Record<DecaField, string>;
 export const DECA_FIELDS = Object.keys(DECA_LABELS) as DecaField[];
 
 /** Whoever hired the carrier. */
-export const contractingShipperOf = (terms: Terms): Party => terms.contractingShipper ?? terms.shipper;
+export const contractingShipperOf = (terms: Terms): Party =>
+  terms.contractingShipper ?? terms.shipper;
 
 export const describeGoods = (line: GoodsLine): string =>
-  [line.description, formatPackages(line), formatWeight(line.grossKg), adrEntry(line)].filter(Boolean).join(' · ');
+  [line.description, formatPackages(line), formatWeight(line.grossKg), adrEntry(line)]
+    .filter(Boolean)
+    .join(' · ');
 
 export const decaDataOf = (terms: Terms): DecaData => ({
   contractingShipper: partyLines(contractingShipperOf(terms)).join('\n'),
@@ -45,13 +48,25 @@ export const decaDataOf = (terms: Terms): DecaData => ({
 });
 
 const REQUIRED: [Wording, (terms: Terms) => unknown][] = [
-  [{ es: 'nombre del cargador contractual', en: "contracting shipper's name" }, (terms) => contractingShipperOf(terms).name],
-  [{ es: 'NIF del cargador contractual', en: "contracting shipper's tax id" }, (terms) => contractingShipperOf(terms).taxId],
-  [{ es: 'domicilio del cargador contractual', en: "contracting shipper's address" }, (terms) => contractingShipperOf(terms).address],
+  [
+    { es: 'nombre del cargador contractual', en: "contracting shipper's name" },
+    (terms) => contractingShipperOf(terms).name,
+  ],
+  [
+    { es: 'NIF del cargador contractual', en: "contracting shipper's tax id" },
+    (terms) => contractingShipperOf(terms).taxId,
+  ],
+  [
+    { es: 'domicilio del cargador contractual', en: "contracting shipper's address" },
+    (terms) => contractingShipperOf(terms).address,
+  ],
   [{ es: 'NIF del transportista', en: "carrier's tax id" }, ({ carrier }) => carrier.taxId],
   [{ es: 'localidad de origen', en: 'town of origin' }, ({ loadTown }) => loadTown],
   [{ es: 'localidad de destino', en: 'town of destination' }, ({ unloadTown }) => unloadTown],
-  [{ es: 'peso de la mercancía', en: 'weight of the goods' }, ({ goodsLines }) => goodsLines.length > 0 && goodsLines.every(({ grossKg }) => grossKg > 0)],
+  [
+    { es: 'peso de la mercancía', en: 'weight of the goods' },
+    ({ goodsLines }) => goodsLines.length > 0 && goodsLines.every(({ grossKg }) => grossKg > 0),
+  ],
   [{ es: 'matrícula del vehículo', en: 'vehicle plate' }, ({ plate }) => plate],
 ];
 
@@ -63,5 +78,7 @@ export type DecaState = 'notNeeded' | 'unpublished' | 'published' | 'revoked';
 
 export function decaStateOf(consignment: Consignment): DecaState {
   if (consignment.decaFileId) return consignment.decaUrl ? 'published' : 'revoked';
-  return isDomestic(consignment) && consignment.status !== 'cancelled' ? 'unpublished' : 'notNeeded';
+  return isDomestic(consignment) && consignment.status !== 'cancelled'
+    ? 'unpublished'
+    : 'notNeeded';
 }

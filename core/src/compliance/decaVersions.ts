@@ -48,14 +48,26 @@ interface Occasion {
 }
 
 /** The version that is due after `latest`; null while the document already says the truth. */
-export function nextDecaVersion(latest: DecaVersion | undefined, { consignment, events, url, now }: Occasion): DecaVersion | null {
-  const facts = { url, cancelled: consignment.status === 'cancelled', data: decaDataOf(consignment) };
+export function nextDecaVersion(
+  latest: DecaVersion | undefined,
+  { consignment, events, url, now }: Occasion,
+): DecaVersion | null {
+  const facts = {
+    url,
+    cancelled: consignment.status === 'cancelled',
+    data: decaDataOf(consignment),
+  };
   if (!latest) {
     const isDue = consignment.status !== 'draft' && decaStateOf(consignment) === 'unpublished';
     return isDue ? { ...facts, number: 1, issuedAt: now, reasons: [] } : null;
   }
   if (sameContent(latest, { ...latest, ...facts })) return null;
-  return { ...facts, number: latest.number + 1, issuedAt: now, reasons: [...new Set(events.flatMap(reasonsOf))] };
+  return {
+    ...facts,
+    number: latest.number + 1,
+    issuedAt: now,
+    reasons: [...new Set(events.flatMap(reasonsOf))],
+  };
 }
 
 export interface DecaChange {
@@ -68,6 +80,10 @@ export const decaChanges = (versions: DecaVersion[]): DecaChange[] =>
   versions.flatMap((version, at) => {
     const before = versions[at - 1];
     if (!before) return [];
-    const replaced = DECA_FIELDS.map((field) => ({ field, from: before.data[field], to: version.data[field] }));
+    const replaced = DECA_FIELDS.map((field) => ({
+      field,
+      from: before.data[field],
+      to: version.data[field],
+    }));
     return [{ version, replaced: replaced.filter(({ from, to }) => from !== to) }];
   });

@@ -6,7 +6,16 @@ import type { SignerRole } from '../consignment/signature';
 import type { Party } from '../consignment/terms';
 import { REGIMES } from '../documents/wording';
 import { contractingShipperOf, describeGoods } from './deca';
-import { countryOfPlate, day, decimal, inParts, kilograms, localTime, moment, packageCodeOf } from './eftiValues';
+import {
+  countryOfPlate,
+  day,
+  decimal,
+  inParts,
+  kilograms,
+  localTime,
+  moment,
+  packageCodeOf,
+} from './eftiValues';
 
 export const EFTI_NAMESPACE = 'http://efti.eu/v1/consignment/common';
 
@@ -22,7 +31,9 @@ const postalAddress = ({ address, postcode, town, country }: Address) => ({
 });
 
 const party = ({ signatures }: Consignment, who: Party, signsAs: SignerRole | null) => ({
-  confirmedDocumentAuthentication: signatures.some(({ role }) => role === signsAs) ? { statementCode: HAS_SIGNED } : null,
+  confirmedDocumentAuthentication: signatures.some(({ role }) => role === signsAs)
+    ? { statementCode: HAS_SIGNED }
+    : null,
   // Regulation 2024/2024 allows 35 characters where the schema allows 70.
   name: inParts(who.name, 35),
   postalAddress: postalAddress(who),
@@ -57,27 +68,44 @@ const dangerousItem = (line: GoodsLine) => ({
 });
 
 const reservationsAt = ({ reservationEntries }: Consignment, stop: Stop) =>
-  reservationEntries.filter(({ stage }) => stage === stop).map((entry) => inParts(describeReservation(entry, 'es', 'en'), 256));
+  reservationEntries
+    .filter(({ stage }) => stage === stop)
+    .map((entry) => inParts(describeReservation(entry, 'es', 'en'), 256));
 
 /** The consignment in the eFTI common data set, each level in the order that the schema fixes. */
 export function eftiDataOf(consignment: Consignment) {
-  const { goodsLines, timeline, plate, trailerPlate, priceCents, plannedDeliveryDate } = consignment;
+  const { goodsLines, timeline, plate, trailerPlate, priceCents, plannedDeliveryDate } =
+    consignment;
   const totals = goodsTotals(goodsLines);
   const dangerous = goodsLines.filter(({ adrClass }) => adrClass);
   const { clause } = isDomestic(consignment) ? REGIMES.domestic : REGIMES.international;
   return {
-    applicableServiceCharge: priceCents === null ? null : { appliedAmount: { '@currencyId': 'EUR', '#': (priceCents / 100).toFixed(2) } },
+    applicableServiceCharge:
+      priceCents === null
+        ? null
+        : { appliedAmount: { '@currencyId': 'EUR', '#': (priceCents / 100).toFixed(2) } },
     carrier: party(consignment, consignment.carrier, 'driver'),
     carrierAcceptanceDateTime: moment(timeline.in_transit) ?? day(consignment.plannedDate),
     carrierAcceptanceLocation: location(consignment, 'load'),
     consignee: party(consignment, consignment.consignee, 'consignee'),
     consigneeReceiptLocation: location(consignment, 'unload'),
     // Whoever signs at the dock does not sign for a separate contracting shipper.
-    consignor: party(consignment, contractingShipperOf(consignment), consignment.contractingShipper ? null : 'shipper'),
+    consignor: party(
+      consignment,
+      contractingShipperOf(consignment),
+      consignment.contractingShipper ? null : 'shipper',
+    ),
     deliveryEvent: {
       actualOccurrenceDateTime: moment(timeline.delivered),
-      relatedObservation: { applicableNote: reservationsAt(consignment, 'unload').map((contentText) => ({ contentText })) },
-      scheduledOccurrencePeriod: { endDateTime: localTime(plannedDeliveryDate, '23:59'), startDateTime: localTime(plannedDeliveryDate, '00:00') },
+      relatedObservation: {
+        applicableNote: reservationsAt(consignment, 'unload').map((contentText) => ({
+          contentText,
+        })),
+      },
+      scheduledOccurrencePeriod: {
+        endDateTime: localTime(plannedDeliveryDate, '23:59'),
+        startDateTime: localTime(plannedDeliveryDate, '00:00'),
+      },
     },
     grossWeight: kilograms(totals.grossKg),
     includedConsignmentItem: dangerous.map(dangerousItem),
@@ -87,7 +115,9 @@ export function eftiDataOf(consignment: Consignment) {
       modeCode: ROAD,
       usedTransportMeans: { id: plate, registrationCountry: { code: countryOfPlate(plate) } },
     },
-    natureIdentificationCargo: { identificationText: inParts(goodsLines.map(describeGoods).join('; '), 512) },
+    natureIdentificationCargo: {
+      identificationText: inParts(goodsLines.map(describeGoods).join('; '), 512),
+    },
     numberOfPackages: totals.packages,
     transportContractDocument: {
       contractualClause: { contentText: inParts(clause.es, 256) },
@@ -97,6 +127,9 @@ export function eftiDataOf(consignment: Consignment) {
       typeCode: ROAD_CONSIGNMENT_NOTE,
     },
     transportPackage: goodsLines.map((line) => packages(line, line.marks)),
-    usedTransportEquipment: { id: trailerPlate, registrationCountry: { code: countryOfPlate(trailerPlate) } },
+    usedTransportEquipment: {
+      id: trailerPlate,
+      registrationCountry: { code: countryOfPlate(trailerPlate) },
+    },
   };
 }

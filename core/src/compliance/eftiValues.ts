@@ -1,4 +1,4 @@
-import { isSpanishPlate } from '../directory/identifiers';
+import { compact, isSpanishPlate } from '../directory/identifiers';
 import { fold } from '../typed/fold';
 
 // Values as the eFTI common data set writes them. `@name` is an attribute and `#` the text.
@@ -9,9 +9,11 @@ export const inParts = (text: string | null, maxLength: number): string[] =>
 
 const digitsOf = (text: string) => text.replace(/\D/g, '');
 
-export const day = (date: string | undefined) => date && { '@formatId': '102', '#': digitsOf(date.slice(0, 10)) };
+export const day = (date: string | undefined) =>
+  date && { '@formatId': '102', '#': digitsOf(date.slice(0, 10)) };
 
-export const localTime = (date: string | null, time: string) => date && { '@formatId': '203', '#': digitsOf(date + time) };
+export const localTime = (date: string | null, time: string) =>
+  date && { '@formatId': '203', '#': digitsOf(date + time) };
 
 export function moment(instant: string | undefined) {
   if (!instant) return undefined;
@@ -37,5 +39,6 @@ const PACKAGE_CODES: [RegExp, string][] = [
 export const packageCodeOf = (packaging: string): string | undefined =>
   PACKAGE_CODES.find(([pattern]) => pattern.test(fold(packaging)))?.[1];
 
-/** Only a Spanish plate tells its country by its form. */
-export const countryOfPlate = (plate: string | null): string | undefined => (plate && isSpanishPlate(plate) ? 'ES' : undefined);
+/** Only Spain's national series tells its country: a provincial plate looks like a Bulgarian one. */
+export const countryOfPlate = (plate: string | null): string | undefined =>
+  plate && isSpanishPlate(plate) && /\D{3}$/.test(compact(plate)) ? 'ES' : undefined;

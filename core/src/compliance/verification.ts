@@ -38,12 +38,21 @@ function compareWithTrail({ consignment, events }: StoredRecord): Fault[] {
     ...payloadsOf(events, 'edited', 'amended', 'edit_overridden').map(({ to }) => to),
   );
   const auditedHash = payloadsOf(events, 'delivered')[0]?.docHash ?? null;
-  const unless = (holds: boolean, subject: Fault['subject']): Fault[] => (holds ? [] : [{ subject, place: '', fault: 'altered' }]);
+  const unless = (holds: boolean, subject: Fault['subject']): Fault[] =>
+    holds ? [] : [{ subject, place: '', fault: 'altered' }];
   return [
     ...unless(sameContent(auditedTerms, termsOf(consignment)), 'terms'),
     ...unless(auditedHash === consignment.docHash, 'docHash'),
-    ...compareLists('signature', consignment.signatures, payloadsOf(events, 'signed').map(({ signature }) => signature)),
-    ...compareLists('reservation', consignment.reservationEntries, payloadsOf(events, 'reservation_added').map(({ reservation }) => reservation)),
+    ...compareLists(
+      'signature',
+      consignment.signatures,
+      payloadsOf(events, 'signed').map(({ signature }) => signature),
+    ),
+    ...compareLists(
+      'reservation',
+      consignment.reservationEntries,
+      payloadsOf(events, 'reservation_added').map(({ reservation }) => reservation),
+    ),
   ];
 }
 
@@ -55,6 +64,10 @@ export function findFaults(record: StoredRecord): Fault[] {
     : compareWithTrail(record);
   const fileFaults = record.files
     .filter(({ id, digest }) => digest !== id)
-    .map(({ name, digest }): Fault => ({ subject: 'file', place: name, fault: digest ? 'altered' : 'missing' }));
+    .map(({ name, digest }): Fault => ({
+      subject: 'file',
+      place: name,
+      fault: digest ? 'altered' : 'missing',
+    }));
   return [...recordFaults, ...fileFaults];
 }

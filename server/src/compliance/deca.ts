@@ -22,7 +22,11 @@ export const loadDecaVersions = ({ db, companyId }: CompanyScope, consignmentId:
     .execute();
 
 /** Issues the control document's next version, if one is due. */
-export async function refreshDeca(scope: CompanyScope, consignmentId: string, render: RenderPdf): Promise<void> {
+export async function refreshDeca(
+  scope: CompanyScope,
+  consignmentId: string,
+  render: RenderPdf,
+): Promise<void> {
   const { db, companyId, publicUrl } = scope;
   // Workers take turns on this lock, while the consignment itself stays free for its driver.
   await sql`select pg_advisory_xact_lock(hashtext('deca'), hashtext(${consignmentId}))`.execute(db);
@@ -39,7 +43,13 @@ export async function refreshDeca(scope: CompanyScope, consignmentId: string, re
   });
   if (!content) return;
 
-  const pdf = await render(decaLayout(consignment.number, issued.map((version) => version.content), content));
+  const pdf = await render(
+    decaLayout(
+      consignment.number,
+      issued.map((version) => version.content),
+      content,
+    ),
+  );
   const fileId = await storeFile(scope, { type: 'application/pdf', bytes: Buffer.from(pdf) });
   const { number, issuedAt } = content;
   // `version` stays, so that a form which an admin has open does not go stale by itself.
@@ -49,6 +59,13 @@ export async function refreshDeca(scope: CompanyScope, consignmentId: string, re
   }));
   await db
     .insertInto('decaVersion')
-    .values({ companyId, consignmentId, number, fileId, content: JSON.stringify(content), chainSequence: head.sequence })
+    .values({
+      companyId,
+      consignmentId,
+      number,
+      fileId,
+      content: JSON.stringify(content),
+      chainSequence: head.sequence,
+    })
     .execute();
 }

@@ -1,5 +1,9 @@
 import { DECA_FIELDS, DECA_LABELS } from '@arriero/core/compliance/deca';
-import { decaChanges, type DecaChange, type DecaVersion } from '@arriero/core/compliance/decaVersions';
+import {
+  decaChanges,
+  type DecaChange,
+  type DecaVersion,
+} from '@arriero/core/compliance/decaVersions';
 import { formatMoment } from '@arriero/core/documents/format';
 import type { Phrase } from '@arriero/core/documents/wording';
 import preset from '@arriero/core/tailwindPreset.json' with { type: 'json' };
@@ -7,7 +11,10 @@ import type { Content, TableCell, TDocumentDefinitions } from 'pdfmake/interface
 
 const { ink, soft, line, tile, stop } = preset.theme.colors;
 
-const TITLE = { es: 'Documento electrónico de control administrativo', en: 'Electronic administrative control document' };
+const TITLE = {
+  es: 'Documento electrónico de control administrativo',
+  en: 'Electronic administrative control document',
+};
 const VERSION = { es: 'Versión', en: 'Version' };
 const CREATED = { es: 'Creado', en: 'Created' };
 const MODIFIED = { es: 'Modificado', en: 'Modified' };
@@ -58,7 +65,13 @@ const changeTable = ({ version, replaced }: DecaChange): Content =>
     ...replaced.map(({ field, from, to }) =>
       row(DECA_LABELS[field], {
         stack: [
-          { text: [{ text: from || NONE, decoration: 'lineThrough' }, { text: `  ${INVALID}`, bold: true, fontSize: 8 }], color: stop },
+          {
+            text: [
+              { text: from || NONE, decoration: 'lineThrough' },
+              { text: `  ${INVALID}`, bold: true, fontSize: 8 },
+            ],
+            color: stop,
+          },
           to || NONE,
         ],
       }),
@@ -66,7 +79,11 @@ const changeTable = ({ version, replaced }: DecaChange): Content =>
   ]);
 
 /** The control document as `latest` has it, followed by what changed since the `earlier` ones. */
-export function decaLayout(number: string, earlier: DecaVersion[], latest: DecaVersion): TDocumentDefinitions {
+export function decaLayout(
+  number: string,
+  earlier: DecaVersion[],
+  latest: DecaVersion,
+): TDocumentDefinitions {
   const first = earlier[0] ?? latest;
   const changes = decaChanges([...earlier, latest]);
   return {
@@ -82,8 +99,21 @@ export function decaLayout(number: string, earlier: DecaVersion[], latest: DecaV
     styles: { table: { marginTop: 10 } },
     content: [
       masthead(number, first, latest),
-      latest.url ? { text: latest.url, link: latest.url, fontSize: 8, color: soft, alignment: 'right', marginTop: 8 } : [],
-      table(DECA_FIELDS.map((field) => row(DECA_LABELS[field], { text: latest.data[field] || NONE, fontSize: 11 }))),
+      latest.url
+        ? {
+            text: latest.url,
+            link: latest.url,
+            fontSize: 8,
+            color: soft,
+            alignment: 'right',
+            marginTop: 8,
+          }
+        : [],
+      table(
+        DECA_FIELDS.map((field) =>
+          row(DECA_LABELS[field], { text: latest.data[field] || NONE, fontSize: 11 }),
+        ),
+      ),
       changes.length > 0 ? { text: both(CHANGES), fontSize: 13, bold: true, marginTop: 16 } : [],
       changes.map(changeTable),
     ],

@@ -8,7 +8,14 @@ const takeJob = ({ unscoped }: Database) =>
     .updateTable('decaJob')
     .set({ notBefore: sql`now() + interval '30 seconds'` })
     .where('id', '=', (eb) =>
-      eb.selectFrom('decaJob').select('id').where('notBefore', '<=', sql<Date>`now()`).orderBy('id', 'desc').limit(1).forUpdate().skipLocked(),
+      eb
+        .selectFrom('decaJob')
+        .select('id')
+        .where('notBefore', '<=', sql<Date>`now()`)
+        .orderBy('id', 'desc')
+        .limit(1)
+        .forUpdate()
+        .skipLocked(),
     )
     .returningAll()
     .executeTakeFirst();

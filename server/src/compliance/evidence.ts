@@ -19,7 +19,10 @@ interface Entry {
   input: string | Buffer;
 }
 
-const json = (name: string, value: object): Entry => ({ name, input: JSON.stringify(value, null, 2) });
+const json = (name: string, value: object): Entry => ({
+  name,
+  input: JSON.stringify(value, null, 2),
+});
 
 /** The content is written in its canonical form, so that its SHA-256 is the `contentHash`. */
 function* signatureEntries({ consignment, events }: StoredRecord): Generator<Entry> {
@@ -34,7 +37,11 @@ function* signatureEntries({ consignment, events }: StoredRecord): Generator<Ent
 }
 
 /** One short transaction at a time, so that a slow download holds no connection. */
-async function* entriesOf(database: Database, companyId: string, record: StoredRecord): AsyncGenerator<Entry> {
+async function* entriesOf(
+  database: Database,
+  companyId: string,
+  record: StoredRecord,
+): AsyncGenerator<Entry> {
   // The links stay out: the file is handed to others, and they open without a login.
   const { copyUrl, decaUrl, ...consignment } = record.consignment;
   const faults = findFaults(record);
@@ -67,10 +74,13 @@ export function evidenceFile(database: Database, companyId: string, ids: string[
     }
     yield { name: 'SHA256SUMS', input: sums };
   }
-  return Readable.fromWeb(makeZip(entries()));
+  return Readable.from(makeZip(entries()), { objectMode: false });
 }
 
-export async function consignmentsPlannedIn({ db, companyId }: CompanyScope, { from, to }: EvidenceRange): Promise<string[]> {
+export async function consignmentsPlannedIn(
+  { db, companyId }: CompanyScope,
+  { from, to }: EvidenceRange,
+): Promise<string[]> {
   const rows = await db
     .selectFrom('consignment')
     .select('id')
@@ -81,9 +91,13 @@ export async function consignmentsPlannedIn({ db, companyId }: CompanyScope, { f
     .orderBy('id')
     .limit(LIMITS.consignmentsPerEvidenceFile + 1)
     .execute();
-  if (rows.length === 0) throw new Refusal('not_found', 'No consignments are planned on those dates');
+  if (rows.length === 0)
+    throw new Refusal('not_found', 'No consignments are planned on those dates');
   if (rows.length > LIMITS.consignmentsPerEvidenceFile) {
-    throw new Refusal('limit_reached', `An evidence file takes at most ${LIMITS.consignmentsPerEvidenceFile} consignments: choose fewer days`);
+    throw new Refusal(
+      'limit_reached',
+      `An evidence file takes at most ${LIMITS.consignmentsPerEvidenceFile} consignments: choose fewer days`,
+    );
   }
   return rows.map(({ id }) => id);
 }

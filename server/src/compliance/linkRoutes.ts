@@ -22,7 +22,10 @@ export const linkRoutes: Routes = async (app) => {
       `/${kind}/:token`,
       {
         config: { roles: 'public' },
-        schema: { summary: `The ${DOCUMENT[kind]} as a PDF, for whoever holds its QR code`, params: z.object({ token: linkTokenSchema }) },
+        schema: {
+          summary: `The ${DOCUMENT[kind]} as a PDF, for whoever holds its QR code`,
+          params: z.object({ token: linkTokenSchema }),
+        },
       },
       async ({ params, headers }, reply) => {
         const target = await followLink(app.database, kind, params.token);
@@ -30,10 +33,16 @@ export const linkRoutes: Routes = async (app) => {
           return reply.status(404).type(PAGE).send(noticePage('unknown'));
         }
         const { number, status, file } = found(target, 'document');
-        if (!file) return reply.type(PAGE).send(noticePage(status === 'cancelled' ? 'cancelled' : 'notYet', number));
+        if (!file)
+          return reply
+            .type(PAGE)
+            .send(noticePage(status === 'cancelled' ? 'cancelled' : 'notYet', number));
         return reply
           .type(file.type)
-          .header('content-disposition', `inline; filename="${DOCUMENT[kind]}-${fileNameOf(number)}.pdf"`)
+          .header(
+            'content-disposition',
+            `inline; filename="${DOCUMENT[kind]}-${fileNameOf(number)}.pdf"`,
+          )
           .send(file.bytes);
       },
     );

@@ -15,7 +15,10 @@ const FILE_COLUMN = { copy: 'pdfFileId', deca: 'decaFileId' } as const;
 
 /** What a link leads to; undefined when it is unknown, revoked or closed by age. */
 export async function followLink(database: Database, kind: LinkKind, token: string) {
-  const { rows } = await sql<{ companyId: string; consignmentId: string }>`select * from follow_link(${token})`.execute(database.unscoped);
+  const { rows } = await sql<{
+    companyId: string;
+    consignmentId: string;
+  }>`select * from follow_link(${token})`.execute(database.unscoped);
   const [link] = rows;
   if (!link) return undefined;
 
@@ -27,12 +30,22 @@ export async function followLink(database: Database, kind: LinkKind, token: stri
       .where(`${kind}Token`, '=', token)
       .where(sql<boolean>`coalesce(ended_at, now()) > now() - interval '1 year'`)
       .executeTakeFirst();
-    return target && { ...target, file: target.fileId ? await readFile(scope, target.fileId) : undefined };
+    return (
+      target && {
+        ...target,
+        file: target.fileId ? await readFile(scope, target.fileId) : undefined,
+      }
+    );
   });
 }
 
 /** A trip that has not ended still needs the link, so it gets a new address. */
-export const revokeLink = (scope: CompanyScope, userId: string, id: string, kind: LinkKind): Promise<Consignment> =>
+export const revokeLink = (
+  scope: CompanyScope,
+  userId: string,
+  id: string,
+  kind: LinkKind,
+): Promise<Consignment> =>
   changeConsignment(scope, userId, id, async ({ status }) => {
     await scope.db
       .updateTable('consignment')

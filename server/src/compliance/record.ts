@@ -7,17 +7,27 @@ import { getStoredConsignment, loadAuditTrail } from '../consignments/load';
 import type { CompanyScope } from '../database/database';
 import { loadDecaVersions } from './deca';
 
-const EXTENSIONS: Record<FileType, string> = { 'image/png': '.png', 'image/jpeg': '.jpg', 'application/pdf': '.pdf' };
+const EXTENSIONS: Record<FileType, string> = {
+  'image/png': '.png',
+  'image/jpeg': '.jpg',
+  'application/pdf': '.pdf',
+};
 
 export const signatureStem = (at: number, role: string) => `signatures/${at + 1}-${role}`;
 
-const numbered = (stem: string, ids: string[]) => ids.map((id, at) => ({ id, stem: `${stem}-${at + 1}` }));
+const numbered = (stem: string, ids: string[]) =>
+  ids.map((id, at) => ({ id, stem: `${stem}-${at + 1}` }));
 
 const filesOnNote = ({ pdfFileId, scanFileId, signatures, reservationEntries }: Consignment) => [
   ...(pdfFileId ? [{ id: pdfFileId, stem: 'e-CMR' }] : []),
   ...(scanFileId ? [{ id: scanFileId, stem: 'paper-note' }] : []),
-  ...signatures.map(({ imageFileId, role }, at) => ({ id: imageFileId, stem: signatureStem(at, role) })),
-  ...reservationEntries.flatMap(({ photoFileIds }, at) => numbered(`photos/reservation-${at + 1}`, photoFileIds)),
+  ...signatures.map(({ imageFileId, role }, at) => ({
+    id: imageFileId,
+    stem: signatureStem(at, role),
+  })),
+  ...reservationEntries.flatMap(({ photoFileIds }, at) =>
+    numbered(`photos/reservation-${at + 1}`, photoFileIds),
+  ),
 ];
 
 /** Work that was refused, or came after the end, has files that only its audit event names. */
@@ -30,8 +40,12 @@ function filesKeptWith({ sequence, payload }: AuditEvent) {
 export async function loadRecord(scope: CompanyScope, id: string) {
   const { consignment, head } = await getStoredConsignment(scope, id);
   // A change that commits between these reads belongs to a later record.
-  const events = (await loadAuditTrail(scope, id)).filter(({ sequence }) => sequence <= head.sequence);
-  const decaVersions = (await loadDecaVersions(scope, id)).map(({ fileId, content: { number, issuedAt } }) => ({ number, issuedAt, fileId }));
+  const events = (await loadAuditTrail(scope, id)).filter(
+    ({ sequence }) => sequence <= head.sequence,
+  );
+  const decaVersions = (await loadDecaVersions(scope, id)).map(
+    ({ fileId, content: { number, issuedAt } }) => ({ number, issuedAt, fileId }),
+  );
 
   const named = [
     ...filesOnNote(consignment),
