@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import type { Consignment, Driver } from '@arriero/core/consignment/consignment';
 import { goodsLineSchema, type GoodsLine } from '@arriero/core/consignment/goods';
 import { createConsignment } from '@arriero/core/consignment/officeRules';
+import type { Remark } from '@arriero/core/consignment/reservation';
 import type { SignerRole } from '@arriero/core/consignment/signature';
 import { termsSchema, type Terms } from '@arriero/core/consignment/terms';
 import { applyStep, type StepContext } from '@arriero/core/sync/applyStep';
@@ -11,7 +12,6 @@ import {
   reservationStep,
   signatureStep,
   statusStep,
-  type Remark,
   type Signing,
 } from '@arriero/core/sync/steps';
 
@@ -78,6 +78,37 @@ export const sampleTerms = (overrides: Partial<Terms> = {}) =>
     plannedDate: '2027-01-07',
     goodsLines: [sampleGoodsLine()],
     ...overrides,
+  });
+
+/** Turns the sample trip into one inside Spain, which needs a control document. */
+export const DOMESTIC = {
+  consignee: {
+    name: 'Frutas Getafe S.A.',
+    taxId: 'A28001238',
+    address: 'Calle Torneros 3',
+    postcode: '28906',
+    town: 'Getafe',
+    country: 'ES',
+  },
+  unloadAddress: 'Calle Torneros 3',
+  unloadPostcode: '28906',
+  unloadTown: 'Getafe',
+  unloadCountry: 'ES',
+  unloadLat: 40.3083,
+  unloadLng: -3.6968,
+} satisfies Partial<Terms>;
+
+export const dangerousGoodsLine = () =>
+  sampleGoodsLine({
+    description: 'Esmalte',
+    packages: 4,
+    packaging: 'bidones',
+    grossKg: 920.5,
+    adrClass: '3',
+    unNumber: '1263',
+    shippingName: 'Pintura',
+    packingGroup: 'III',
+    tunnelCode: 'D/E',
   });
 
 export const assignedConsignment = (overrides: Partial<Terms> = {}) =>

@@ -48,18 +48,15 @@ export const FAILED_DELIVERY_REASONS: readonly ReservationReason[] = [
   'will_not_sign',
 ];
 
-export const reservationSchema = z
+/** A reservation as its author writes it. */
+export const remarkSchema = z
   .object({
-    id,
-    consignmentId: id,
-    stage: stopSchema,
     raisedBy: signerRoleSchema,
     reason: reservationReasonSchema,
     /** The real count, weight, plate, temperature or seal number. */
     foundValue: optionalText(40),
     text: text(LIMITS.remarkCharacters).default(''),
     photoFileIds: z.array(digest).max(LIMITS.photosPerConsignment).default([]),
-    at: instant,
   })
   .refine((entry) => entry.reason !== 'other' || entry.text !== '', {
     path: ['text'],
@@ -69,6 +66,14 @@ export const reservationSchema = z
     path: ['foundValue'],
     message: 'This reason needs the value that was found',
   });
+export type Remark = z.infer<typeof remarkSchema>;
+
+export const reservationSchema = remarkSchema.safeExtend({
+  id,
+  consignmentId: id,
+  stage: stopSchema,
+  at: instant,
+});
 export type Reservation = z.infer<typeof reservationSchema>;
 
 export const photosLeft = (entries: Reservation[]): number =>

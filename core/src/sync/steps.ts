@@ -1,7 +1,7 @@
 import type { Consignment } from '../consignment/consignment';
 import { tokenOfLink } from '../consignment/links';
 import { formatAddress, placeOf } from '../consignment/places';
-import type { Reservation } from '../consignment/reservation';
+import type { Remark } from '../consignment/reservation';
 import { signatureInBox, type Signature } from '../consignment/signature';
 import { signedContentOf } from '../consignment/signedContent';
 import { nextStop } from '../consignment/status';
@@ -82,11 +82,6 @@ export function signatureStep(
     }),
   };
 }
-
-export type Remark = Pick<
-  Reservation,
-  'raisedBy' | 'reason' | 'foundValue' | 'text' | 'photoFileIds'
->;
 
 export const reservationStep = (
   consignment: Consignment,

@@ -39,6 +39,12 @@ export async function followLink(database: Database, kind: LinkKind, token: stri
   });
 }
 
+async function openLink({ db, companyId }: CompanyScope, consignmentId: string): Promise<string> {
+  const token = newLinkToken();
+  await db.insertInto('publicLink').values({ token, companyId, consignmentId }).execute();
+  return token;
+}
+
 /** A trip that has not ended still needs the link, so it gets a new address. */
 export const revokeLink = (
   scope: CompanyScope,
@@ -49,7 +55,7 @@ export const revokeLink = (
   changeConsignment(scope, userId, id, async ({ status }) => {
     await scope.db
       .updateTable('consignment')
-      .set(`${kind}Token`, hasEnded(status) ? null : newLinkToken())
+      .set(`${kind}Token`, hasEnded(status) ? null : await openLink(scope, id))
       .where((eb) => eb.and({ companyId: scope.companyId, id }))
       .execute();
     const { consignment } = await getStoredConsignment(scope, id);
