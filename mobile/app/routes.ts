@@ -14,7 +14,6 @@ export type TabRoutes = {
 };
 
 export type Routes = {
-  SignIn: undefined;
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   Outbox: undefined;
   ChangePassword: undefined;

@@ -37,6 +37,8 @@ function createFormatters(language: Language) {
     month: as(month),
     /** 7 Jan 2027 */
     date: as('d MMM yyyy'),
+    /** 7 Jan */
+    shortDate: as('d MMM'),
     /** 07:42 */
     time: as('HH:mm'),
     /** 7 Jan, 07:42 */

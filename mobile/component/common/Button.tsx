@@ -1,10 +1,10 @@
 import { clsx } from 'clsx';
-import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { colors } from '@/utils/colors';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { usePending } from './usePending';
 
 const LOOKS = {
   primary: { frame: 'border-ink bg-brand', color: 'ink' },
@@ -37,17 +37,10 @@ export function Button({
   className,
   ...props
 }: Props) {
-  const [isPending, setPending] = useState(false);
+  const [isPending, press] = usePending(onPress);
   const isBusy = busy || isPending;
   const isPrimary = variant === 'primary';
   const { frame, color } = LOOKS[disabled ? 'disabled' : variant];
-
-  function press() {
-    const work = onPress();
-    if (!(work instanceof Promise)) return;
-    setPending(true);
-    void work.finally(() => setPending(false));
-  }
 
   return (
     <Touchable

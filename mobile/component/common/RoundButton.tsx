@@ -1,8 +1,10 @@
 import { clsx } from 'clsx';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
+import { colors } from '@/utils/colors';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { usePending } from './usePending';
 
 const DISCS = {
   plain: 'bg-tile',
@@ -23,16 +25,27 @@ interface Props {
 }
 
 export function RoundButton({ icon, label, caption, variant = 'plain', disabled, onPress }: Props) {
+  const [isPending, press] = usePending(onPress);
   const color = disabled ? 'soft' : 'ink';
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={onPress} className="items-center">
+    <Touchable
+      aria-label={label}
+      aria-busy={isPending}
+      disabled={disabled || isPending}
+      onPress={press}
+      className="items-center"
+    >
       <View
         className={clsx(
           'h-14 w-14 items-center justify-center rounded-full',
           DISCS[disabled ? 'disabled' : variant],
         )}
       >
-        <Icon name={icon} size={22} color={color} />
+        {isPending ? (
+          <ActivityIndicator color={colors.ink} />
+        ) : (
+          <Icon name={icon} size={22} color={color} />
+        )}
       </View>
       {caption ? (
         <Text size="small" weight="bold" color={color}>

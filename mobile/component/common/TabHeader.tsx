@@ -11,8 +11,8 @@ interface Props {
 /** The top of a screen of the tab bar. */
 export function TabHeader({ title, subtitle, right }: Props) {
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-1 px-4 py-2">
-      <View className="min-h-14 max-w-full justify-center">
+    <View className="flex-row items-center justify-between gap-1 px-4 py-2">
+      <View className="min-h-14 max-w-[64%] justify-center">
         <Text role="heading" size="title" weight="heavy">
           {title}
         </Text>

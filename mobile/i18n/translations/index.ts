@@ -4,6 +4,7 @@ import { auth } from './auth';
 import { common } from './common';
 import { consignments } from './consignments';
 import { delivery } from './delivery';
+import { detail } from './detail';
 import { documents } from './documents';
 import { expenses } from './expenses';
 import { inspection } from './inspection';
@@ -22,6 +23,7 @@ export const textsIn = <In extends Language>(language: In) => ({
   common: common[language],
   consignments: consignments[language],
   delivery: delivery[language],
+  detail: detail[language],
   documents: documents[language],
   expenses: expenses[language],
   inspection: inspection[language],

@@ -1,3 +1,81 @@
 import { defineTexts } from '@/i18n/defineTexts';
 
-export const outbox = defineTexts({ en: {}, es: {} });
+export const outbox = defineTexts({
+  en: {
+    title: 'To send',
+    badge: '{{count}} to send',
+    sendNow: 'Send now',
+    allSent: 'Everything is sent.',
+    allSentHint: 'The office has all your work.',
+    howItGoes:
+      'It is sent by itself when there is coverage. With the app closed that can take a while: opening the app sends it at once.',
+    waiting: 'Waiting',
+    refused: 'Refused',
+    notTried: 'Not tried yet.',
+    lastTried: 'Last tried {{ago}}.',
+    serverDown: "The office's server did not answer.",
+    refusedHint: 'It stays on this phone. Retry, and call the office if it is refused again.',
+    someRefused: 'Some work was refused.',
+    someRefusedHint: 'It is still on this phone. See why.',
+    kind: {
+      consignment: 'Consignment',
+      expense: 'Expense',
+      savedSignature: 'Saved signature',
+      note: 'Internal note',
+    },
+    item: {
+      consignment: 'New consignment',
+      draft: 'Draft changes',
+      arrival: 'Arrival time',
+      reservation: 'Reservation',
+      delivery: 'Delivery and e-CMR',
+      savedSignature: 'Change to your signature',
+      note: 'Note for the office',
+      expense: 'Deleted expense',
+    },
+    reached: {
+      assigned: 'Draft completed',
+      loading: 'Start of loading',
+      in_transit: 'Start of transit',
+    },
+  },
+  es: {
+    title: 'Por enviar',
+    badge: '{{count}} por enviar',
+    sendNow: 'Enviar ahora',
+    allSent: 'Está todo enviado.',
+    allSentHint: 'La oficina tiene todo tu trabajo.',
+    howItGoes:
+      'Se envía solo cuando hay cobertura. Con la app cerrada puede tardar: al abrirla se envía al momento.',
+    waiting: 'En espera',
+    refused: 'Rechazado',
+    notTried: 'Aún no se ha intentado.',
+    lastTried: 'Último intento {{ago}}.',
+    serverDown: 'El servidor de la oficina no respondió.',
+    refusedHint:
+      'Sigue en este teléfono. Reinténtalo y, si se rechaza otra vez, llama a la oficina.',
+    someRefused: 'Hay un envío rechazado.',
+    someRefusedHint: 'Sigue en este teléfono. Mira por qué.',
+    kind: {
+      consignment: 'Porte',
+      expense: 'Gasto',
+      savedSignature: 'Firma guardada',
+      note: 'Nota interna',
+    },
+    item: {
+      consignment: 'Porte nuevo',
+      draft: 'Cambios del borrador',
+      arrival: 'Hora de llegada',
+      reservation: 'Reserva',
+      delivery: 'Entrega y e-CMR',
+      savedSignature: 'Cambio de tu firma',
+      note: 'Nota para la oficina',
+      expense: 'Gasto eliminado',
+    },
+    reached: {
+      assigned: 'Borrador completado',
+      loading: 'Inicio de la carga',
+      in_transit: 'Inicio de la ruta',
+    },
+  },
+});
