@@ -38,3 +38,9 @@ export const doubtfulFields = ({ confidence }: Recognition): string[] =>
 
 export const trustedCount = ({ confidence }: Recognition): number =>
   Object.values(confidence).filter((level) => level >= TRUSTED_FROM).length;
+
+/** A photo of a paper note, stored on the phone, with what was read from it. */
+export interface ScannedNote {
+  scanFileId: string;
+  recognition: Recognition;
+}

@@ -1,3 +1,5 @@
+import type { Language } from '../language';
+
 export type DecimalMark = ',' | '.';
 
 /** `ambiguous` is a number such as `1.250`, which is 1250 in Spain and 1.25 in Britain. */
@@ -35,3 +37,9 @@ export function parseCents(text: string, usualMark?: DecimalMark): number | Numb
   const cents = Math.round(euros * 100);
   return cents / 100 === euros ? cents : 'invalid';
 }
+
+/** A number as `parseDecimal` reads it back: three decimals gain a fourth, or they are ambiguous. */
+export const writeDecimal = (value: number | string, language: Language): string =>
+  String(value)
+    .replace(/\.\d{3}$/, '$&0')
+    .replace('.', language === 'es' ? ',' : '.');
