@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { SignerRole } from '@arriero/core/consignment/signature';
+import type { ScannedNote } from '@arriero/core/scan/recognition';
 
 type OfConsignment = { consignmentId: string };
 
@@ -26,7 +27,7 @@ export type Routes = {
   NoteViewer: OfConsignment;
   Inspection: OfConsignment;
   LocationNotice: undefined;
-  DraftForm: OfConsignment | undefined;
+  DraftForm: OfConsignment | ScannedNote;
   ExpenseForm: { expenseId: string } | undefined;
   OfficeDetail: OfConsignment;
 };
