@@ -38,11 +38,17 @@ async function nextBatch(sql: Sql, recordId: string): Promise<OutboxItem[]> {
   return batch;
 }
 
-function noteRequest({ op, payload: { id, consignmentId, text } }: NoteItem): ApiRequest {
+function noteRequest({ id: editId, op, payload }: NoteItem): ApiRequest {
+  const { id, consignmentId, text } = payload;
   const thread = `/consignments/${consignmentId}/notes`;
-  if (op === 'create') return { method: 'POST', path: thread, json: { id, text } };
-  const path = `${thread}/${id}`;
-  return op === 'update' ? { method: 'PUT', path, json: { text } } : { method: 'DELETE', path };
+  switch (op) {
+    case 'create':
+      return { method: 'POST', path: thread, json: { id, text } };
+    case 'update':
+      return { method: 'PUT', path: `${thread}/${id}`, json: { text, editId } };
+    case 'delete':
+      return { method: 'DELETE', path: `${thread}/${id}` };
+  }
 }
 
 const refused = ({ id }: OutboxItem, error: Problem): PushResult => ({
