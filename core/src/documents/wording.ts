@@ -52,7 +52,7 @@ export const ROLE_WORDING: Record<SignerRole, Wording> = {
 
 export const STAGE_WORDING: Record<Stop, Wording> = {
   load: { es: 'en la carga', en: 'at loading' },
-  unload: { es: 'tras la carga', en: 'after loading' },
+  unload: { es: 'en la entrega', en: 'at delivery' },
 };
 
 export const SUBJECT_WORDING: Record<Amendment['subject'], Wording> = {

@@ -1,3 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/component/common/Button';
+import { ButtonRow } from '@/component/common/ButtonRow';
+import { Dialog } from '@/component/common/Dialog';
+import { Section } from '@/component/common/Section';
+import { Text } from '@/component/common/Text';
+import { useAttempt } from '@/component/common/useAttempt';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectUser } from '@/store/sessionSlice';
+import { saveSignature } from '@/store/sessionThunks';
+import { SignatureImage } from './SignatureImage';
+
 export function SavedSignatureSection() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const attempt = useAttempt();
+  const fileId = useAppSelector(selectUser)?.savedSignatureFileId;
+  const [isAsking, setAsking] = useState(false);
+
+  const draw = () => navigation.navigate('SavedSignature');
+  const keep = () => setAsking(false);
+  function remove() {
+    setAsking(false);
+    return attempt(() => dispatch(saveSignature(null)).unwrap());
+  }
+
+  return (
+    <Section title={t('signature.saved.title')}>
+      {fileId ? (
+        <>
+          <SignatureImage fileId={fileId} label={t('signature.saved.title')} />
+          <ButtonRow>
+            <Button icon="pen" label={t('signature.saved.replace')} onPress={draw} />
+            <Button
+              variant="danger"
+              icon="trash"
+              label={t('common.delete')}
+              onPress={() => setAsking(true)}
+            />
+          </ButtonRow>
+        </>
+      ) : (
+        <>
+          <Text color="soft">{t('signature.saved.purpose')}</Text>
+          <Button icon="signature" label={t('signature.saved.draw')} onPress={draw} />
+        </>
+      )}
+      {isAsking && (
+        <Dialog
+          icon="trash"
+          tone="stop"
+          title={t('signature.saved.deleteTitle')}
+          message={t('signature.saved.deleteMessage')}
+          onClose={keep}
+          actions={
+            <>
+              <Button variant="danger" label={t('common.delete')} onPress={remove} />
+              <Button variant="primary" label={t('common.cancel')} onPress={keep} />
+            </>
+          }
+        />
+      )}
+    </Section>
+  );
 }
