@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { sessionSchema, type LoginRequest } from '@arriero/core/accounts/account';
+import { sessionSchema, type LoginRequest, type Session } from '@arriero/core/accounts/account';
 import type { AuditEntry } from '@arriero/core/audit/event';
 import type { Consignment } from '@arriero/core/consignment/consignment';
 import type { AmendRequest, CreateRequest } from '@arriero/core/consignment/officeRequests';
@@ -13,17 +13,18 @@ import type { TestCompany } from '../support/company';
 import { TestPhone } from './phone';
 
 /** Someone who calls the API with the app's own client, but with no phone around it. */
-export async function caller(http: Http, login: LoginRequest) {
-  const session = await new ApiClient(http).request(
-    { method: 'POST', path: '/auth/login', json: login },
-    sessionSchema,
-  );
+export function callerWith(http: Http, session: Session) {
   const api = new ApiClient((request) => http({ ...request, accessToken: session.accessToken }));
   const send = (method: ApiRequest['method'], path: string, json?: object) =>
     api.request({ method, path, json }, z.any());
   const get = (path: string, query?: ApiRequest['query']) =>
     api.request({ method: 'GET', path, query }, z.any());
-  return { ...session, login, api, send, get };
+  return { ...session, api, send, get };
+}
+
+export async function caller(http: Http, login: LoginRequest) {
+  const request = { method: 'POST', path: '/auth/login', json: login } as const;
+  return { ...callerWith(http, await new ApiClient(http).request(request, sessionSchema)), login };
 }
 export type Caller = Awaited<ReturnType<typeof caller>>;
 
