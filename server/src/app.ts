@@ -74,6 +74,9 @@ export function buildApp(config: Config, database: Database): FastifyInstance {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustedProxies || false,
     bodyLimit: LIMITS.jsonBodyBytes,
+    // Refusing the whole body would let one outbox item fail its batch.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
     frameworkErrors: sendError,
     // Fastify's own 503 is not in our error shape, and the database outlives the last request.
     return503OnClosing: false,

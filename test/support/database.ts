@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
+import { createPool } from '@arriero/server/database/pool';
 import pg from 'pg';
 
 /** A superuser's address, from which scratch databases are made. */
@@ -7,14 +8,10 @@ const CLUSTER_URL =
   process.env.DATABASE_URL ??
   `postgres://${process.env.PGUSER ?? userInfo().username}@localhost:5432/postgres`;
 
-async function queryAt(connectionString: string, text: string, values?: unknown[]): Promise<any[]> {
-  const client = new pg.Client({ connectionString });
+async function onCluster(statement: string): Promise<void> {
+  const client = new pg.Client({ connectionString: CLUSTER_URL });
   await client.connect();
-  try {
-    return (await client.query(text, values)).rows;
-  } finally {
-    await client.end();
-  }
+  await client.query(statement).finally(() => client.end());
 }
 
 /** An empty database. With `plainOwner`, its `url` signs in as a role that only owns it. */
@@ -22,22 +19,24 @@ export async function createScratchDatabase({ plainOwner = false } = {}) {
   const name = `arriero_test_${randomBytes(6).toString('hex')}`;
   const url = new URL(CLUSTER_URL);
   url.pathname = name;
-  const superuserUrl = url.href;
+  const superuser = createPool({ connectionString: url.href, max: 1, idleTimeoutMillis: 500 });
   if (plainOwner) {
     url.username = name;
     url.password = randomBytes(12).toString('hex');
-    await queryAt(CLUSTER_URL, `create role ${name} login password '${url.password}'`);
+    await onCluster(`create role ${name} login password '${url.password}'`);
   }
-  await queryAt(CLUSTER_URL, `create database ${name} ${plainOwner ? `owner ${name}` : ''}`);
+  await onCluster(`create database ${name} ${plainOwner ? `owner ${name}` : ''}`);
 
   return {
     name,
     url: url.href,
     /** As the superuser, whom row-level security does not bind. */
-    query: (text: string, values?: unknown[]) => queryAt(superuserUrl, text, values),
+    query: async (text: string, values?: unknown[]): Promise<any[]> =>
+      (await superuser.query(text, values)).rows,
     async drop() {
-      await queryAt(CLUSTER_URL, `drop database if exists ${name} with (force)`);
-      if (plainOwner) await queryAt(CLUSTER_URL, `drop role ${name}`);
+      await superuser.end();
+      await onCluster(`drop database if exists ${name} with (force)`);
+      if (plainOwner) await onCluster(`drop role ${name}`);
     },
   };
 }

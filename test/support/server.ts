@@ -16,10 +16,7 @@ export async function freePort(): Promise<number> {
 }
 
 /** The settings of a server on a free port. All servers of one test file share their secret. */
-export async function serverEnvironment(
-  databaseUrl: string,
-  overrides: Record<string, string> = {},
-) {
+export async function serverEnvironment(databaseUrl: string, overrides: NodeJS.ProcessEnv = {}) {
   const PORT = overrides.PORT ?? String(await freePort());
   return {
     DATABASE_URL: databaseUrl,

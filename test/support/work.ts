@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Consignment } from '@arriero/core/consignment/consignment';
 import type { Step } from '@arriero/core/sync/items';
 import { drive, type Act } from '../samples/consignments';
@@ -45,3 +46,20 @@ export async function decide(
   const { version } = await admin.get(`/consignments/${id}`);
   return admin.post(`/admin/consignments/${id}/${action}`, { version, ...body });
 }
+
+/** A tank of fuel, with its receipt uploaded. */
+export const expenseItem = async (driver: ApiClient, overrides: object = {}) => ({
+  id: randomUUID(),
+  entity: 'expense',
+  op: 'create',
+  payload: {
+    id: randomUUID(),
+    consignmentId: null,
+    type: 'fuel',
+    amountCents: 8540,
+    litres: 61.5,
+    date: '2026-03-29',
+    receiptFileId: await driver.upload(uniquePng()),
+    ...overrides,
+  },
+});
