@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
 import type { Browser, Page } from 'playwright-core';
 import type { Company } from '@arriero/core/accounts/account';
+import { newUserSchema } from '@arriero/core/accounts/administration';
 import { placeTerms } from '@arriero/core/consignment/places';
 import type { CreateRequest } from '@arriero/core/consignment/officeRequests';
 import type { NewClient } from '@arriero/core/directory/requests';
@@ -38,7 +39,7 @@ export async function foundHaulier(studio: Studio, details: Omit<Company, 'id'>)
   if (!founder) throw new Error(`logins.json has no admin for ${details.code}`);
   // Tokens issued now are good at every earlier time that a story visits.
   clock.goToMinutesAgo(0);
-  await createCompany(server.database, details, founder);
+  await createCompany(server.database, details, newUserSchema.parse(founder));
   const admin = await signIn(server.listeningOrigin, founder);
   for (const person of people) if (person !== founder) await admin.post('/admin/users', person);
 

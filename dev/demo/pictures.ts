@@ -4,6 +4,12 @@ import preset from '@arriero/core/tailwindPreset.json';
 
 const { pen, pad } = preset.theme.colors;
 const POINTS_A_LETTER = 16;
+const FLOURISHES = [
+  'c50 -14 62 6 10 16S130 126 40 148',
+  'C420 60 300 4 150 18S-10 130 110 142S340 128 400 104',
+  'q30 -6 34 -22L60 142L350 118',
+  'c40 -8 30 -50 -20 -44S90 84 24 98',
+];
 
 /** A loop for each letter, tall or deep as the letter is, and a flourish: the same for one name. */
 function handwriting(name: string): string {
@@ -12,7 +18,7 @@ function handwriting(name: string): string {
   const slant = 0.15 + quirk(31) * 0.4;
   let left = 50;
 
-  const points = [...name.replace(' ', '').slice(0, 9)].flatMap((letter, index) => {
+  const points = [...name.replace(' ', '').slice(0, 6 + quirk(29) * 4)].flatMap((letter, index) => {
     const isTall = /[\p{Lu}bdfhklt]/u.test(letter);
     const height = (isTall ? 62 : /[gjpqyz]/.test(letter) ? -28 : 19) * (0.8 + quirk(index) * 0.6);
     const loop = (isTall ? 12 : 3) + quirk(index + 10) * (isTall ? 14 : 9);
@@ -25,7 +31,7 @@ function handwriting(name: string): string {
       return `${x.toFixed(1)} ${(116 - rise - x * 0.06).toFixed(1)}`;
     });
   });
-  return `M${points.join('L')}c50 -14 62 6 10 16S130 ${118 + quirk(30) * 16} 40 148`;
+  return `M${points.join('L')}${FLOURISHES[quirks.readUInt8(30) % FLOURISHES.length]}`;
 }
 
 export async function drawSignature(page: Page, name: string) {

@@ -27,7 +27,8 @@ export async function seedDemo(): Promise<boolean> {
     readConfig({ ...SERVER_ENVIRONMENT, HOST: '127.0.0.1', PORT: '0' }),
   );
   try {
-    if (await hasCompany(server, RIBERA.code)) return false;
+    const companies = await server.database.unscoped.selectFrom('company').select('code').execute();
+    if (companies.some(({ code }) => code === RIBERA.code)) return false;
     await play(server);
     return true;
   } finally {

@@ -21,7 +21,7 @@ function framed(phones: Phone[], room: Size) {
   const sizes = phones.map(({ orientation }) =>
     orientation === 'portrait' ? upright : turned(upright),
   );
-  const width = sizes.reduce((sum, size) => sum + size.width + 1.5 * MARGIN, 0);
+  const width = sizes.reduce((sum, size) => sum + size.width + 1.5 * MARGIN, MARGIN);
   return {
     sizes,
     scale: Math.min(1, room.width / width, room.height / (height + MARGIN)),
@@ -54,7 +54,7 @@ export function Stage({ phones, marked }: { phones: Phone[]; marked?: Phone }) {
             key={origin}
             hidden={!sizes[index]}
             className={clsx(
-              'relative overflow-clip bg-white ring-ink lg:rounded-3xl lg:shadow-2xl lg:ring-8',
+              'relative overflow-clip bg-ink ring-ink lg:rounded-3xl lg:shadow-2xl lg:ring-8',
               origin === marked?.origin && 'outline-4 outline-offset-8 outline-brand lg:outline',
             )}
           >
@@ -65,6 +65,7 @@ export function Stage({ phones, marked }: { phones: Phone[]; marked?: Phone }) {
               src={origin}
               allow="camera; clipboard-write"
               style={sizes[index]}
+              className="bg-white"
             />
             {!switches.foreground && (
               <p className="absolute inset-0 grid place-items-center bg-night/90 text-lg text-white">

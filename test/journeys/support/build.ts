@@ -1,11 +1,11 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import type { ChildProcess } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { globSync } from 'tinyglobby';
-import { spawnExpo } from '@arriero/dev/host/expo';
+import { spawnExpo, spawnPanelBuild } from '@arriero/dev/host/tools';
 
 const ROOT = fileURLToPath(new URL('../../..', import.meta.url));
 export const APP_EXPORT = join(ROOT, 'dev/dist');
@@ -31,15 +31,10 @@ export const buildApp = () =>
     spawnExpo('export', '--platform', 'web', '--output-dir', APP_EXPORT),
   );
 
-const buildPanel = () =>
-  build(join(ROOT, 'panel/dist'), ['panel/**'], () =>
-    spawn('npm run build -w panel', {
-      cwd: ROOT,
-      shell: true,
-      stdio: ['ignore', 'ignore', 'inherit'],
-    }),
-  );
-
 export default async function buildAll() {
-  await Promise.all([buildApp(), existsSync(join(ROOT, 'panel/index.html')) && buildPanel()]);
+  await Promise.all([
+    buildApp(),
+    existsSync(join(ROOT, 'panel/index.html')) &&
+      build(join(ROOT, 'panel/dist'), ['panel/**'], spawnPanelBuild),
+  ]);
 }
