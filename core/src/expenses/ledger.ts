@@ -32,12 +32,11 @@ export const ledgerReplySchema = z.object({
   nextPage: z.string().nullable(),
 });
 
-export const totalsReplySchema = z.object({
-  totals: z.array(
-    z.object({
-      driverId: id,
-      driverName: z.string(),
-      cents: z.record(z.enum([...expenseTypeSchema.options, 'all']), z.int()),
-    }),
-  ),
+const driverTotalsSchema = z.object({
+  driverId: id,
+  driverName: z.string(),
+  cents: z.record(z.enum([...expenseTypeSchema.options, 'all']), z.int()),
 });
+export type DriverTotals = z.infer<typeof driverTotalsSchema>;
+
+export const totalsReplySchema = z.object({ totals: z.array(driverTotalsSchema) });
