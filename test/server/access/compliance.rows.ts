@@ -15,7 +15,11 @@ export default {
   'GET /admin/consignments/:id/evidence': { roles: ['admin'], sample: deliveredNote },
   'GET /admin/evidence': {
     roles: ['admin'],
-    sample: ({ delivered: { plannedDate } }) => ({ query: { from: plannedDate, to: plannedDate } }),
+    // Only the home company has a consignment on this date, and an empty range answers 404.
+    sample: ({ delivered: { plannedDate } }) => ({
+      params: {},
+      query: { from: plannedDate, to: plannedDate },
+    }),
   },
   'POST /admin/consignments/:id/revoke-link': {
     roles: ['admin'],
