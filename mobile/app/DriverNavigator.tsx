@@ -20,6 +20,9 @@ import { SignaturePad } from '@/component/signature/SignaturePad';
 import { NO_HEADER, Stack, Tabs } from './navigators';
 import { TabBar } from './TabBar';
 
+/** Since iOS 26 a rightward swipe anywhere goes back, and a signature's stroke is such a swipe. */
+const NO_BACK_GESTURE = { gestureEnabled: false };
+
 function DriverTabs() {
   useInterruptedForm();
   return (
@@ -38,7 +41,7 @@ export function DriverNavigator() {
       <Stack.Navigator screenOptions={NO_HEADER}>
         <Stack.Screen name="Home" component={DriverTabs} />
         <Stack.Screen name="ConsignmentDetail" component={ConsignmentDetail} />
-        <Stack.Screen name="SignaturePad" component={SignaturePad} />
+        <Stack.Screen name="SignaturePad" component={SignaturePad} options={NO_BACK_GESTURE} />
         <Stack.Screen name="AddReservation" component={AddReservation} />
         <Stack.Screen name="ConfirmDelivery" component={ConfirmDelivery} />
         <Stack.Screen name="Delivered" component={Delivered} />
@@ -47,7 +50,7 @@ export function DriverNavigator() {
         <Stack.Screen name="DraftForm" component={DraftForm} />
         <Stack.Screen name="ExpenseForm" component={ExpenseForm} />
         <Stack.Screen name="Outbox" component={Outbox} />
-        <Stack.Screen name="SavedSignature" component={SavedSignature} />
+        <Stack.Screen name="SavedSignature" component={SavedSignature} options={NO_BACK_GESTURE} />
         <Stack.Screen name="LocationNotice" component={LocationNotice} />
         <Stack.Screen name="ChangePassword" component={ChangePassword} />
       </Stack.Navigator>
