@@ -10,7 +10,7 @@ import { createAppThunk, createUserThunk } from './thunk';
 const NOTICE_KEY = 'locationNoticeRead';
 const NAVIGATOR_KEY = 'navigatorApp';
 
-export const loadRoadSettings = createUserThunk(
+export const loadLocationSettings = createUserThunk(
   'location/loadSettings',
   async (_, { services: { cache }, device }) => ({
     hasReadNotice: await cache.get(NOTICE_KEY, z.boolean()),
@@ -68,17 +68,17 @@ export const locationSlice = createSlice({
   name: 'location',
   initialState,
   reducers: {
-    whereaboutsChanged(state, { payload }: { payload: Fix | null }) {
+    fixChanged(state, { payload }: { payload: Fix | null }) {
       state.fix = payload;
     },
   },
   extraReducers: (builder) =>
     builder
-      .addCase(loadRoadSettings.fulfilled, (state, { payload }) => {
+      .addCase(loadLocationSettings.fulfilled, (state, { payload }) => {
         state.notice = payload.hasReadNotice ? 'read' : 'unread';
         state.navigatorApp = payload.navigatorApp;
       })
-      .addCase(loadRoadSettings.rejected, (state) => {
+      .addCase(loadLocationSettings.rejected, (state) => {
         state.notice = 'unread';
       })
       // At once, so that a phone whose storage is full does not keep its driver at the notice.
@@ -101,7 +101,7 @@ export const locationSlice = createSlice({
   },
 });
 
-export const { whereaboutsChanged } = locationSlice.actions;
+export const { fixChanged } = locationSlice.actions;
 export const {
   selectLocationNotice,
   selectAccess,

@@ -7,13 +7,10 @@ export const navigation = defineTexts({
     noCoordinates: 'This place has no coordinates. Copy its address into your navigator.',
     copyAddress: 'Copy address',
     copied: 'Address copied',
-    failed: {
-      title: 'No navigator opened',
-      message: 'Install a maps app, or choose another navigator in My account.',
-    },
+    openForAddress: 'No coordinates. Open it to copy the address.',
     section: 'On the road',
     navigator: 'Navigator',
-    forCars: 'Car routes: watch for height and weight limits',
+    forCars: 'Car routes',
     forTrucks: 'Truck routes',
     askedOnce: 'Android asks which one; choose “Always”',
     apps: {
@@ -30,13 +27,10 @@ export const navigation = defineTexts({
     noCoordinates: 'Este lugar no tiene coordenadas. Copia la dirección en tu navegador.',
     copyAddress: 'Copiar dirección',
     copied: 'Dirección copiada',
-    failed: {
-      title: 'No se abre ningún navegador',
-      message: 'Instala una app de mapas o elige otro navegador en Mi cuenta.',
-    },
+    openForAddress: 'Sin coordenadas. Ábrelo para copiar la dirección.',
     section: 'En ruta',
     navigator: 'Navegador GPS',
-    forCars: 'Rutas de coche: ojo con el gálibo y el peso',
+    forCars: 'Rutas para coche',
     forTrucks: 'Rutas para camión',
     askedOnce: 'Android pregunta cuál; elige «Siempre»',
     apps: {

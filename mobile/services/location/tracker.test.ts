@@ -18,7 +18,7 @@ function setUp({ startMs = 0, failures = 0 } = {}) {
   const alive = new Set<(fix: Fix) => void>();
   const seen = {
     seconds: [] as number[],
-    whereabouts: null as Fix | null,
+    currentFix: null as Fix | null,
     errors: 0,
     mostAlive: 0,
   };
@@ -31,7 +31,7 @@ function setUp({ startMs = 0, failures = 0 } = {}) {
   };
   const tracker = createTracker({ watch } as any, {
     onSample: ({ takenAt }) => seen.seconds.push((takenAt - NOON) / 1000),
-    onWhereabouts: (fix) => (seen.whereabouts = fix),
+    onFixChange: (fix) => (seen.currentFix = fix),
     onError: () => seen.errors++,
   });
 
@@ -49,10 +49,10 @@ function setUp({ startMs = 0, failures = 0 } = {}) {
 
 test('sampling resumes when the watcher stops after a tunnel', async () => {
   const { tracker, seen, started, alive, receive } = setUp();
-  tracker.obey(DRIVING);
+  tracker.setConditions(DRIVING);
   await receive(50);
   await receive(100, { heard: () => [] });
-  expect(seen.whereabouts).toBeNull();
+  expect(seen.currentFix).toBeNull();
 
   await receive(70, { heard: () => [...alive].filter((watcher) => watcher !== started[0]) });
   expect(seen.seconds).toEqual([0, 49, 150, 209]);
@@ -61,16 +61,16 @@ test('sampling resumes when the watcher stops after a tunnel', async () => {
 
 test('a parked truck reports each minute, even if a watcher gives one fix and no more', async () => {
   const { tracker, seen, started, receive } = setUp();
-  tracker.obey(DRIVING);
+  tracker.setConditions(DRIVING);
   await receive(301, { heard: () => started.splice(0) });
   expect(seen.seconds).toHaveLength(6);
 });
 
 test('a watcher that was slow to start is stopped all the same, and its late fixes dropped', async () => {
   const { tracker, seen, started, alive, receive } = setUp({ startMs: 3000 });
-  tracker.obey(DRIVING);
+  tracker.setConditions(DRIVING);
   await vi.advanceTimersByTimeAsync(1000);
-  tracker.obey({ ...DRIVING, foreground: false });
+  tracker.setConditions({ ...DRIVING, foreground: false });
   await receive(5, { heard: () => started });
   expect([started.length, alive.size, seen.seconds]).toEqual([1, 0, []]);
   expect(vi.getTimerCount()).toBe(0);
@@ -79,7 +79,7 @@ test('a watcher that was slow to start is stopped all the same, and its late fix
 test('leaving and returning in quick succession never runs two watchers', async () => {
   const { tracker, seen, alive, receive } = setUp({ startMs: 500 });
   for (const foreground of [true, false, true, false, true]) {
-    tracker.obey({ ...DRIVING, foreground });
+    tracker.setConditions({ ...DRIVING, foreground });
     await vi.advanceTimersByTimeAsync(200);
   }
   await receive(2);
@@ -88,7 +88,7 @@ test('leaving and returning in quick succession never runs two watchers', async 
 
 test('a watcher that fails to start is reported and tried again', async () => {
   const { tracker, seen, receive } = setUp({ failures: 1 });
-  tracker.obey(DRIVING);
+  tracker.setConditions(DRIVING);
   await receive(1);
   expect(seen.errors).toBe(1);
   await receive(40);
@@ -97,7 +97,7 @@ test('a watcher that fails to start is reported and tried again', async () => {
 
 test("a phone whose clock is a day ahead of the satellites' still reports", async () => {
   const { tracker, seen, receive } = setUp();
-  tracker.obey(DRIVING);
+  tracker.setConditions(DRIVING);
   await receive(70, { lagMs: 86_400_000 });
   expect(seen.seconds).toEqual([5, 64]);
 });

@@ -12,42 +12,43 @@ import { createWatcher } from './watcher';
 
 export interface TrackerListener {
   onSample(fix: Fix, trips: Trip[]): void;
-  /** Where the phone is now; null once that is no longer known. */
-  onWhereabouts(fix: Fix | null): void;
-  /** The watcher failed, so the driver may have taken its access away. */
+  /** Receives the newest fresh fix, and null when that fix expires or sampling stops. */
+  onFixChange(fix: Fix | null): void;
+  /** The watcher failed, possibly because the permission was revoked. */
   onError(): void;
 }
 
-/** Gives the sampler its clock, its timer and the phone's watcher, and does as it says. */
+/** Runs the sampler state machine against the clock, a timer and the platform's watcher. */
 export function createTracker(locator: Locator, listener: TrackerListener) {
   let state: Sampling | null = null;
   let lag: ReceiverLag | null = null;
-  let whereabouts: Fix | null = null;
+  let currentFix: Fix | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const watcher = createWatcher(locator, hear, listener.onError);
+  const watcher = createWatcher(locator, handleFix, listener.onError);
 
-  function hear(received: Fix) {
-    const read = onPhoneClock(received, lag, Date.now());
-    lag = read.lag;
-    send({ type: 'fix', fix: read.fix });
+  function handleFix(receivedFix: Fix) {
+    const adjusted = onPhoneClock(receivedFix, lag, Date.now());
+    lag = adjusted.lag;
+    handleEvent({ type: 'fix', fix: adjusted.fix });
   }
 
-  function send(event: SamplerEvent) {
+  function handleEvent(event: SamplerEvent) {
     const now = Date.now();
     const transition = sample(state, event, now);
     state = transition.state;
 
     clearTimeout(timer);
-    if (state) timer = setTimeout(() => send({ type: 'timer' }), timerDelay(state, now));
+    if (state) timer = setTimeout(() => handleEvent({ type: 'timer' }), timerDelay(state, now));
     if (transition.watcher) watcher[transition.watcher]();
     if (state && transition.record) listener.onSample(transition.record, state.trips);
 
-    const known = state?.fix && isFresh(state.fix, now) ? state.fix : null;
-    if (known === whereabouts) return;
-    whereabouts = known;
-    listener.onWhereabouts(known);
+    const freshFix = state?.fix && isFresh(state.fix, now) ? state.fix : null;
+    if (freshFix === currentFix) return;
+    currentFix = freshFix;
+    listener.onFixChange(freshFix);
   }
 
-  const obey = (conditions: Conditions) => send({ type: 'conditions', conditions });
-  return { obey, stop: () => obey({ foreground: false, permitted: false, trips: [] }) };
+  const setConditions = (conditions: Conditions) => handleEvent({ type: 'conditions', conditions });
+  const stop = () => setConditions({ foreground: false, permitted: false, trips: [] });
+  return { setConditions, stop };
 }
