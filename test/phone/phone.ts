@@ -161,14 +161,13 @@ export class TestPhone {
   /** Once this process is killed, its calls do nothing and never return, as if it were gone. */
   private mortal<Methods extends object>(methods: Methods): Methods {
     const { process } = this;
-    const guarded = Object.keys(methods).map((name) => [
+    const guarded = Object.entries(methods).map(([name, method]) => [
       name,
       (...values: unknown[]) => {
         if (process.isAlive && --this.operationsToLive <= 0) this.kill();
         if (!process.isAlive) return new Promise(() => {});
-        return (methods as any)
-          [name](...values)
-          .finally(() => (process.isAlive ? undefined : new Promise(() => {})));
+        const result: Promise<unknown> = method(...values);
+        return result.finally(() => (process.isAlive ? undefined : new Promise(() => {})));
       },
     ]);
     return Object.fromEntries(guarded);
