@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Consignment } from '@arriero/core/consignment/consignment';
 import { placeOf } from '@arriero/core/consignment/places';
+import type { Remark } from '@arriero/core/consignment/reservation';
 import type { SignerRole } from '@arriero/core/consignment/signature';
 import { nextStop } from '@arriero/core/consignment/status';
 import { renderEcmrHtml } from '@arriero/core/documents/ecmrHtml';
@@ -14,7 +15,7 @@ import type { Studio } from './haulier';
 import { push } from './paperwork';
 import { drawSignature } from './pictures';
 
-type Finding = Pick<steps.Remark, 'raisedBy' | 'reason'> & Partial<steps.Remark>;
+type Finding = Pick<Remark, 'raisedBy' | 'reason'> & Partial<Remark>;
 
 /** One consignment, taken through the API as its driver's phone and the panel would take it. */
 export class Trip {
