@@ -1,14 +1,14 @@
 import { goodsLineSchema } from '../consignment/goods';
 import { hashContent, sameContent } from '../hashing';
 import { LIMITS } from '../limits';
-import { Refusal } from '../refusal';
 import { faultOf } from '../typed/faults';
 import { fold } from '../typed/fold';
-import { COLUMN_TITLES, COLUMNS, type Column } from './columns';
+import { COLUMN_TITLES, COLUMNS, REQUIRED_COLUMNS, type Column } from './columns';
 import { tripMatcher, type Directory, type Trip } from './matching';
 import { orderSchema, type Order } from './order';
 import { PROBLEMS_NAMED, type ImportPreview, type ImportProblem, type ImportRow } from './report';
 import {
+  checkRowCount,
   decimalMarkOf,
   findHeader,
   headerProblems,
@@ -20,7 +20,7 @@ import {
 
 /** A consignment of the file. `identity` is the same whenever that consignment is imported. */
 export type Entry = Omit<ImportRow, 'id' | 'alreadyImported'> & { identity: string };
-export type Reading = Omit<ImportPreview, 'rows'> & { entries: Entry[] };
+export type ParsedImport = Omit<ImportPreview, 'rows'> & { entries: Entry[] };
 
 const goodsSchema = goodsLineSchema.omit({ id: true });
 const TRIP_COLUMNS = COLUMNS.filter((column) => !(column in goodsSchema.shape));
@@ -33,11 +33,9 @@ const FIGURES = new Map<Column, number>([
   ['price', 2],
 ]);
 
-export const unreadable = (...problems: ImportProblem[]): Reading => ({
-  entries: [],
-  problems,
-  ignoredColumns: [],
-});
+function rejectFile(cause: ImportProblem['cause'], row: number | null = null): ParsedImport {
+  return { entries: [], problems: [{ row, column: null, cause }], ignoredColumns: [] };
+}
 
 const cellOf = (header: Header, { cells }: SheetRow, column: Column) =>
   cells[header.columns.indexOf(column)] ?? '';
@@ -119,20 +117,30 @@ function readRows(header: Header, { rows, usualMark }: Sheet, directory: Directo
   return { problems, entries: entries.filter(({ row }) => !faulty.has(row)) };
 }
 
-/** The consignments that a sheet orders, and the row, column and cause of each problem in it. */
-export function readOrders(sheet: Sheet, directory: Directory): Reading {
-  const header = findHeader(sheet.rows);
-  if (!header) return unreadable({ row: null, column: null, cause: 'no_header' });
+/** Prefers sheets with every required column: a lookup sheet of plates or clients has only some. */
+function findOrderSheets(sheets: Sheet[]): Sheet[] {
+  const completeSheets = sheets.filter(({ rows }) => {
+    const columns = findHeader(rows)?.columns ?? [];
+    return REQUIRED_COLUMNS.every((column) => columns.includes(column));
+  });
+  if (completeSheets.length > 0) return completeSheets;
+  return sheets.filter(({ rows }) => findHeader(rows)).slice(0, 1);
+}
+
+/** Parses the file's one sheet of orders into consignments and problems. */
+export function readOrders(sheets: Sheet[], directory: Directory): ParsedImport {
+  const [sheet, secondSheet] = findOrderSheets(sheets);
+  const header = sheet && findHeader(sheet.rows);
+  if (!sheet || !header) return rejectFile('no_header');
+  if (secondSheet) return rejectFile('several_sheets');
+  if (sheet.malformedRow) return rejectFile('broken_quotes', sheet.malformedRow);
+
+  const ignoredColumns = header.titles.filter((title, index) => title && !header.columns[index]);
   const problems = headerProblems(header);
-  if (problems.length > 0) return unreadable(...problems);
+  if (problems.length > 0) return { entries: [], problems, ignoredColumns };
 
   const rows = sheet.rows.filter(({ row }) => row > header.row);
-  if (rows.length === 0) return unreadable({ row: null, column: null, cause: 'no_rows' });
-  if (rows.length > LIMITS.importRows) {
-    throw new Refusal('too_large', `An import takes at most ${LIMITS.importRows} rows`);
-  }
-  return {
-    ...readRows(header, { ...sheet, rows }, directory),
-    ignoredColumns: header.titles.filter((title, index) => title && !header.columns[index]),
-  };
+  if (rows.length === 0) return rejectFile('no_rows');
+  checkRowCount(rows.length);
+  return { ...readRows(header, { ...sheet, rows }, directory), ignoredColumns };
 }

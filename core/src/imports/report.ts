@@ -17,6 +17,7 @@ const importProblemSchema = z.object({
     ...faultSchema.options,
     'no_header',
     'no_rows',
+    'several_sheets',
     'missing_column',
     'repeated_column',
     'broken_quotes',
@@ -52,6 +53,9 @@ export const importPreviewSchema = z.object({
   ignoredColumns: z.array(z.string()),
 });
 export type ImportPreview = z.infer<typeof importPreviewSchema>;
+
+/** The 422 response: the standard error, plus the preview that lists the problems. */
+export const importRejectionSchema = errorReplySchema.extend(importPreviewSchema.shape);
 
 export const importResultSchema = z.object({ created: count, alreadyImported: count });
 export type ImportResult = z.infer<typeof importResultSchema>;

@@ -1,3 +1,5 @@
+import { LIMITS } from '../limits';
+import { Refusal } from '../refusal';
 import { parseDecimal, type DecimalMark } from '../typed/number';
 import { COLUMN_TITLES, columnTitled, REQUIRED_COLUMNS, type Column } from './columns';
 import type { ImportProblem } from './report';
@@ -16,6 +18,8 @@ export interface Sheet {
   rows: SheetRow[];
   /** What the kind of file suggests, as semicolons do a decimal comma. */
   usualMark?: DecimalMark;
+  /** The number of the first CSV row with unbalanced quotes. */
+  malformedRow?: number;
 }
 
 export interface Header {
@@ -26,11 +30,24 @@ export interface Header {
 }
 
 /** How many rows of titles and remarks may stand above the header. */
-export const ROWS_ABOVE_HEADER = 20;
+const ROWS_ABOVE_HEADER = 20;
 
 export const isBlank = (cell: Cell): boolean => String(cell).trim() === '';
 
-const knownColumns = ({ columns }: Header) => columns.filter(Boolean).length;
+export function checkRowCount(rowCount: number): void {
+  if (rowCount > LIMITS.importRows) {
+    throw new Refusal('too_large', `file: exceeds the limit of ${LIMITS.importRows} data rows`);
+  }
+}
+
+/** Skips an empty row, and throws as soon as `sheet` is certain to exceed the row limit. */
+export function appendRow(sheet: Sheet, row: SheetRow): void {
+  if (row.cells.every(isBlank)) return;
+  sheet.rows.push(row);
+  checkRowCount(sheet.rows.length - ROWS_ABOVE_HEADER - 1);
+}
+
+export const countKnownColumns = ({ columns }: Header): number => columns.filter(Boolean).length;
 
 /** The row near the top that names the most columns, if any names two. */
 export function findHeader(rows: SheetRow[]): Header | undefined {
@@ -40,8 +57,8 @@ export function findHeader(rows: SheetRow[]): Header | undefined {
       const titles = cells.map((cell) => String(cell).trim());
       return { row, titles, columns: titles.map(columnTitled) };
     })
-    .filter((header) => knownColumns(header) > 1)
-    .sort((left, right) => knownColumns(right) - knownColumns(left))[0];
+    .filter((header) => countKnownColumns(header) > 1)
+    .sort((left, right) => countKnownColumns(right) - countKnownColumns(left))[0];
 }
 
 export function headerProblems({ row, titles, columns }: Header): ImportProblem[] {

@@ -11,7 +11,7 @@ import type { CompanyScope, Database } from '../database/database';
 import { sha256 } from '../digest';
 import { readFile } from '../files/files';
 import { eftiXml } from './eftiXml';
-import { fileNameOf } from './fileName';
+import { sanitizeFileName } from '../http/download';
 import { loadRecord, signatureStem } from './record';
 
 interface Entry {
@@ -64,7 +64,7 @@ export function evidenceFile(database: Database, companyId: string, ids: string[
     let sums = '';
     for (const id of ids) {
       const record = await database.inCompany(companyId, (scope) => loadRecord(scope, id));
-      const number = fileNameOf(record.consignment.number);
+      const number = sanitizeFileName(record.consignment.number);
       const folder = folders.has(number) ? `${number}_${id}` : number;
       folders.add(folder);
       for await (const { name, input } of entriesOf(database, companyId, record)) {

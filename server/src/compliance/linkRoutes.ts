@@ -3,7 +3,7 @@ import rateLimit from '@fastify/rate-limit';
 import { z } from 'zod';
 import { found } from '../http/errors';
 import type { Routes } from '../http/routes';
-import { fileNameOf } from './fileName';
+import { sanitizeFileName } from '../http/download';
 import { followLink } from './links';
 import { noticePage } from './noticePage';
 
@@ -41,7 +41,7 @@ export const linkRoutes: Routes = async (app) => {
           .type(file.type)
           .header(
             'content-disposition',
-            `inline; filename="${DOCUMENT[kind]}-${fileNameOf(number)}.pdf"`,
+            `inline; filename="${DOCUMENT[kind]}-${sanitizeFileName(number)}.pdf"`,
           )
           .send(file.bytes);
       },

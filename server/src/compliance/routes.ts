@@ -5,22 +5,16 @@ import {
 } from '@arriero/core/compliance/requests';
 import { findFaults } from '@arriero/core/compliance/verification';
 import { consignmentSchema } from '@arriero/core/consignment/consignment';
-import type { FastifyReply } from 'fastify';
 import { getStoredConsignment } from '../consignments/load';
+import { setDownloadHeaders } from '../http/download';
 import { idParams, type Routes } from '../http/routes';
 import { eftiXml } from './eftiXml';
 import { consignmentsPlannedIn, evidenceFile } from './evidence';
-import { fileNameOf } from './fileName';
 import { linkRoutes } from './linkRoutes';
 import { revokeLink } from './links';
 import { loadRecord } from './record';
 
 const config = { roles: ['admin'] } as const;
-
-const asDownload = (reply: FastifyReply, name: string, extension: 'zip' | 'xml') =>
-  reply
-    .type(`application/${extension}`)
-    .header('content-disposition', `attachment; filename="${fileNameOf(name)}.${extension}"`);
 
 export const complianceRoutes: Routes = async (app) => {
   await app.register(linkRoutes);
@@ -68,7 +62,9 @@ export const complianceRoutes: Routes = async (app) => {
       const { consignment } = await request.inCompany((scope) =>
         getStoredConsignment(scope, request.params.id),
       );
-      return asDownload(reply, `eFTI-${consignment.number}`, 'xml').send(eftiXml(consignment));
+      return setDownloadHeaders(reply, `eFTI-${consignment.number}`, 'xml').send(
+        eftiXml(consignment),
+      );
     },
   );
 
@@ -80,7 +76,7 @@ export const complianceRoutes: Routes = async (app) => {
         getStoredConsignment(scope, request.params.id),
       );
       const { id, companyId, number } = consignment;
-      return asDownload(reply, `evidence-${number}`, 'zip').send(
+      return setDownloadHeaders(reply, `evidence-${number}`, 'zip').send(
         evidenceFile(app.database, companyId, [id]),
       );
     },
@@ -98,7 +94,7 @@ export const complianceRoutes: Routes = async (app) => {
     async (request, reply) => {
       const { user, query } = request;
       const ids = await request.inCompany((scope) => consignmentsPlannedIn(scope, query));
-      return asDownload(reply, `evidence-${query.from}_${query.to}`, 'zip').send(
+      return setDownloadHeaders(reply, `evidence-${query.from}_${query.to}`, 'zip').send(
         evidenceFile(app.database, user.companyId, ids),
       );
     },
