@@ -51,6 +51,16 @@ export class FakeApi {
     this.company.epoch = randomUUID();
   }
 
+  createBackup(): Partial<FakeCompany> {
+    const { news, ...data } = this.company;
+    return structuredClone(data);
+  }
+
+  restoreBackup(backup: Partial<FakeCompany>): void {
+    Object.assign(this.company, structuredClone(backup));
+    this.forgetCursors();
+  }
+
   addUser(role: Role, name: string): LoginRequest {
     const { accounts, details } = this.company;
     const [id, password, email] = [randomUUID(), randomUUID(), `user${accounts.size}@example.com`];

@@ -8,6 +8,8 @@ const TIMEOUT_MS = 30_000;
 /** 32 kbit/s: a file is given the time that it takes at the edge of coverage. */
 const SLOWEST_BYTES_PER_MS = 4;
 const DOWNLOAD_TIMEOUT_MS = 180_000;
+/** Network Authentication Required: sent by a Wi-Fi portal, never by a server. */
+const CAPTIVE_PORTAL_STATUS = 511;
 
 export interface ApiRequest extends Pick<
   HttpRequest,
@@ -40,7 +42,7 @@ export function checkReply(reply: HttpReply): HttpReply {
     const { code, message, ...detail } = ours.data.error;
     throw new Refusal(code, message, detail);
   }
-  throw status >= 500
+  throw status >= 500 && status !== CAPTIVE_PORTAL_STATUS
     ? new Refusal('unavailable', `The server answered ${status}`)
     : new Unreachable(`Something other than the server answered ${status}`);
 }

@@ -1,0 +1,109 @@
+import { describe, expect, test } from 'vitest';
+import { saveSignature } from '@/store/sessionThunks';
+import { digestOf } from '../samples/consignments';
+import { uniquePng } from '../support/files';
+import { addExpense, editDraft, LOAD, perform, scanDraft, sign, UNLOAD } from './driving';
+import { driverWithJob } from './haulier';
+import { isPush } from './requests';
+
+/** The backup holds one assigned consignment and no work. */
+async function createBackedUpCompany() {
+  const scenario = await driverWithJob();
+  const backup = scenario.api.createBackup();
+  return { ...scenario, restoreBackup: () => scenario.api.restoreBackup(backup) };
+}
+
+test('a cursor reset with nothing lost sends nothing again', async () => {
+  const { api, phone, id } = await driverWithJob();
+  await perform(phone, id, [...LOAD, ...UNLOAD]);
+  await addExpense(phone);
+  api.forgetCursors();
+  phone.requests.length = 0;
+
+  await phone.sync();
+
+  expect(phone.requests.filter(isPush)).toEqual([]);
+});
+
+describe('after the server is restored from an older backup', () => {
+  test('lost steps are sent again before those still in the outbox', async () => {
+    const { phone, panel, id, restoreBackup } = await createBackedUpCompany();
+    await perform(phone, id, LOAD);
+    phone.hasCoverage = false;
+    await perform(phone, id, UNLOAD);
+    const { docHash, signatures } = phone.shown(id);
+    restoreBackup();
+
+    await phone.reconnect();
+
+    expect(await panel.read(id)).toMatchObject({ status: 'delivered', docHash, signatures });
+    expect(phone.pending).toEqual([]);
+  });
+
+  test('a scanned draft comes back with its last edit', async () => {
+    const { phone, panel, restoreBackup } = await createBackedUpCompany();
+    const draftId = await scanDraft(phone);
+    await perform(phone, draftId, [editDraft({ reference: 'PO-77' })]);
+    restoreBackup();
+    await phone.sync();
+    expect(await panel.read(draftId)).toMatchObject({ status: 'draft', reference: 'PO-77' });
+  });
+
+  test('an expense comes back with its receipt', async () => {
+    const { api, phone, restoreBackup } = await createBackedUpCompany();
+    const expense = await addExpense(phone);
+    restoreBackup();
+    await phone.sync();
+    expect(api.company.expenses.get(expense.id)).toMatchObject(expense);
+    expect(api.company.files.has(expense.receiptFileId)).toBe(true);
+  });
+
+  test('the saved signature comes back', async () => {
+    const { api, phone, driver, restoreBackup } = await createBackedUpCompany();
+    const image = uniquePng();
+    await phone.run(saveSignature(image));
+    restoreBackup();
+    await phone.sync();
+    const { user } = api.company.accounts.get(driver.user.id)!;
+    expect(user.savedSignatureFileId).toBe(digestOf(image));
+  });
+
+  test("a relief driver's delivery is applied once the office repeats the lost handover", async () => {
+    const { api, phone, panel, otherDriver, phoneOf, id } = await driverWithJob();
+    const reliefPhone = await phoneOf('otherDriver');
+    const backup = api.createBackup();
+    await perform(phone, id, LOAD);
+    await panel.assign(id, otherDriver.user.id);
+    await reliefPhone.sync();
+    await perform(reliefPhone, id, [sign('driver'), ...UNLOAD]);
+    const { docHash } = reliefPhone.shown(id);
+    api.restoreBackup(backup);
+    await reliefPhone.sync();
+    await phone.sync();
+    expect((await panel.read(id)).flags).toContain('work_refused');
+
+    await panel.assign(id, otherDriver.user.id);
+    await reliefPhone.sync();
+
+    expect(await panel.read(id)).toMatchObject({ status: 'delivered', docHash });
+    expect(reliefPhone.pending).toEqual([]);
+  });
+
+  test('a kill at any operation of the recovery loses nothing', async () => {
+    for (let operationCount = 1, wasKilled = true; wasKilled; operationCount++) {
+      const { phone, panel, newJob, restoreBackup } = await createBackedUpCompany();
+      const id = await newJob();
+      await phone.sync();
+      await perform(phone, id, LOAD.slice(0, 2));
+      const { signatures } = phone.shown(id);
+      restoreBackup();
+
+      phone.operationsToLive = operationCount;
+      await phone.sync();
+      wasKilled = !phone.isAlive;
+      await phone.launch();
+
+      expect((await panel.read(id)).signatures, `kill at ${operationCount}`).toEqual(signatures);
+    }
+  });
+});
