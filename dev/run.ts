@@ -1,96 +1,24 @@
-import type { ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
-import { PEOPLE } from './demo/people';
-import { seedDemo } from './demo/seedDemo';
-import { chromiumOptions, launchChromium, printToPdf } from './host/chromium';
+import { chromiumOptions } from './host/chromium';
 import { createDatabaseIfMissing } from './host/database';
-import { createPhoneServer } from './host/phoneServer';
-import { firstReply, requireFreePort } from './host/ports';
-import { localUrl, PORTS, SERVER_ENVIRONMENT } from './host/settings';
-import { explain, SetupError } from './host/SetupError';
-import { spawnExpo, spawnPanelBuild, spawnWatchedServer } from './host/tools';
-import { serveWorkbench } from './workbench/serve';
+import { requireFreePort } from './host/ports';
+import { PORTS, SERVER_ENVIRONMENT } from './host/settings';
+import { printError } from './host/SetupError';
 
-const apiUrl = localUrl(PORTS.api);
-const metroUrl = localUrl(PORTS.metro);
-const phoneUrls = [localUrl(PORTS.firstPhone), localUrl(PORTS.secondPhone)] as const;
-
-const children = new Set<ChildProcess>();
-let seeding: Promise<unknown> | undefined;
-let isStopping = false;
-
-async function stop(error?: unknown) {
-  if (isStopping) return;
-  isStopping = true;
-  if (error) explain(error);
-  const exits = [...children].map((child) => child.kill() && once(child, 'exit'));
-  // The seed runs once, so half of one would stay for good.
-  await Promise.allSettled([seeding, ...exits]);
-  process.exit(error ? 1 : 0);
-}
-
-function supervise(name: string, child: ChildProcess) {
-  children.add(child);
-  child.once('exit', () => {
-    children.delete(child);
-    void stop(new SetupError(`${name} has stopped: mend what it reported and start again.`));
-  });
-}
-
-async function checkMachine() {
+async function checkPrerequisites() {
   chromiumOptions();
+  await createDatabaseIfMissing(SERVER_ENVIRONMENT.DATABASE_URL);
   for (const port of Object.values(PORTS)) {
     await requireFreePort(port, port === PORTS.api ? 'PORT' : 'APP_PORT');
   }
-  await createDatabaseIfMissing(SERVER_ENVIRONMENT.DATABASE_URL);
 }
 
-/** Metro bundles on request, so ask now: the first visit then finds the app ready. */
-async function bundleApp() {
-  const script = /<script src="([^"]+)"/.exec(await firstReply(metroUrl))?.[1];
-  await firstReply(metroUrl + script);
-}
-
-async function servePhones() {
-  const browser = await launchChromium();
-  const printer = { toPdf: (html: string) => printToPdf(browser, html) };
-  for (const port of [PORTS.firstPhone, PORTS.secondPhone]) {
-    const server = await createPhoneServer({ apiUrl, printer, app: { metroUrl } });
-    await server.listen({ host: '127.0.0.1', port });
-  }
-  await serveWorkbench(PORTS.workbench, { apiUrl, phoneUrls });
-}
-
-function welcome() {
-  const row = (...cells: string[]) =>
-    cells.map((cell, column) => cell.padEnd([11, 31, 14, 12][column] ?? 0)).join('');
-  const logins = PEOPLE.map(({ companyCode, email, password, role, hint }) =>
-    row(companyCode, email, password, role, hint),
-  );
-  console.log(`
-  Arriero is running. Ctrl-C ends it all.
-
-  App, with switches   ${localUrl(PORTS.workbench)}
-  App alone            ${phoneUrls[0]}  (a second phone: ${phoneUrls[1]})
-  Web panel            ${apiUrl}/panel/
-  API                  ${apiUrl}/openapi.json
-
-  ${[row('Company', 'E-mail', 'Password', 'Role'), ...logins].join('\n  ')}
-`);
-}
-
-async function start() {
-  await checkMachine();
+try {
+  await checkPrerequisites();
   console.log('Starting Arriero. The first time takes a minute or so.');
-  supervise('Metro', spawnExpo('start', '--localhost', '--port', String(PORTS.metro)));
-  supervise("The panel's build", spawnPanelBuild('--watch'));
-  seeding = seedDemo();
-  await Promise.all([seeding, bundleApp()]);
-  if (isStopping) return;
-  supervise('The server', spawnWatchedServer(SERVER_ENVIRONMENT));
-  await Promise.all([servePhones(), firstReply(`${apiUrl}/health`)]);
-  welcome();
+  // Imported after the checks, because loading the server and Vite takes seconds.
+  const { runServices } = await import('./host/services');
+  await runServices();
+} catch (error) {
+  printError(error);
+  process.exitCode = 1;
 }
-
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void stop());
-await start().catch(stop);

@@ -18,7 +18,7 @@ export function chromiumOptions() {
     .find((path) => path !== null);
   if (!executablePath) {
     throw new SetupError(
-      'Chromium was not found: install it, or set CHROMIUM_PATH to its program.',
+      'Chromium was not found: install it, or set CHROMIUM_PATH to its executable.',
     );
   }
   return { executablePath, args: ['--disable-gpu', '--disable-quic'] };

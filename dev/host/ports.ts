@@ -9,7 +9,7 @@ export async function requireFreePort(port: number, setting: string) {
     const probe = createServer().listen(port, host);
     await once(probe, 'listening').catch(() => {
       throw new SetupError(
-        `Port ${port} is taken: stop what uses it, or set ${setting} to another.`,
+        `Port ${port} is in use: stop the process that uses it, or set ${setting} to another.`,
       );
     });
     await once(probe.close(), 'close');

@@ -6,6 +6,7 @@ import {
   type PhoneEvent,
   type Switches,
 } from './protocol';
+import { resumeUserSwitch, switchUser } from './switchUser';
 
 /** Kept in storage, so that a phone restarted with no coverage still has none. */
 export const switches = (): Switches => ({
@@ -28,18 +29,6 @@ export async function flip(changes: Partial<Switches>) {
 const applyCoverage = () =>
   fetch('/phone/coverage', { method: switches().coverage ? 'PUT' : 'DELETE' });
 
-/** Fills and sends the sign-in form, if it is on show, as a password manager would. */
-function typeLogin(values: string[]) {
-  const fields = [...document.querySelectorAll('input')];
-  if (fields.length !== values.length || !fields.some(({ type }) => type === 'email')) return;
-  fields.forEach((field, index) => {
-    // React ignores a value that is set through the element's own property.
-    Reflect.set(HTMLInputElement.prototype, 'value', values[index], field);
-    field.dispatchEvent(new Event('input', { bubbles: true }));
-  });
-  fields.at(-1)?.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter', bubbles: true }));
-}
-
 /** Lets the workbench (by message), and a test or the console (by `flip`), set the switches. */
 export function connectSwitches() {
   // react-native-web's AppState reads this.
@@ -51,8 +40,10 @@ export function connectSwitches() {
   window.addEventListener('message', ({ source, data }: MessageEvent<PhoneCommand>) => {
     if (source !== window.parent) return;
     if (data.kind === 'flip') void flip(data.changes);
-    if (data.kind === 'signIn') typeLogin(data.values);
+    if (data.kind === 'signIn') void switchUser(data.values);
   });
+  report({ kind: 'launch' });
+  resumeUserSwitch();
   void applyCoverage();
   void flip({ foreground: true });
 }

@@ -36,6 +36,7 @@ export type Orientation = Parameters<Device['display']['lockOrientation']>[0];
 
 /** What a simulated phone posts to the window that holds it. */
 export type PhoneEvent =
+  | { kind: 'launch' }
   | { kind: 'switches'; switches: Switches }
   | { kind: 'orientation'; orientation: Orientation }
   | { kind: 'link'; url: string }

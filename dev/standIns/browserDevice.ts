@@ -7,17 +7,14 @@ import { location } from './location';
 import { OfflineMap } from './OfflineMap';
 import { PdfView } from './PdfView';
 import { recognizer } from './recognizer';
+import { secrets } from './secrets';
 import { SignatureFrame } from './SignatureFrame';
 
 export const browserDevice: Device = {
   get system() {
     return switches().system;
   },
-  secrets: {
-    read: async (key) => localStorage.getItem(`secret.${key}`),
-    write: async (key, value) => localStorage.setItem(`secret.${key}`, value),
-    remove: async (key) => localStorage.removeItem(`secret.${key}`),
-  },
+  secrets,
   files,
   printer: {
     async toPdf(html) {

@@ -25,6 +25,7 @@ export function SwitchPanel({ phone }: { phone: Phone }) {
         <Toggle label="Coverage" {...bound('coverage')} />
         <Toggle label="App in the foreground" {...bound('foreground')} />
         <Toggle label="Storage is full" {...bound('storageFull')} />
+        <Toggle label="Navigator apps installed" {...bound('navigatorApps')} />
         <Choice label="System" options={Object.entries(SYSTEMS)} {...bound('system')} />
       </Group>
       <Group title="Location">

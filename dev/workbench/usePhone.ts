@@ -20,6 +20,7 @@ export function usePhone(origin: string) {
     function receive({ origin: sender, data }: MessageEvent<PhoneEvent>) {
       if (sender !== origin) return;
       const show = (sign: Partial<typeof signs>) => setSigns((shown) => ({ ...shown, ...sign }));
+      if (data.kind === 'launch') setSigns(JUST_STARTED);
       if (data.kind === 'switches') setSwitches(data.switches);
       if (data.kind === 'orientation') show({ orientation: data.orientation });
       if (data.kind === 'link') show({ link: data.url });
@@ -36,10 +37,7 @@ export function usePhone(origin: string) {
     send({ kind: 'flip', changes });
   }
 
-  function restart() {
-    setSigns(JUST_STARTED);
-    setLaunches(launches + 1);
-  }
+  const restart = () => setLaunches(launches + 1);
 
   return { ...signs, origin, attach, launches, switches, send, flip, restart };
 }
