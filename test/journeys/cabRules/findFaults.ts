@@ -72,7 +72,8 @@ export function findFaults(textScale: number): string[] {
   }
 
   function checkLegibility(element: Element) {
-    const { fontSize, color } = style(element);
+    const pseudoElement = element.matches(':placeholder-shown') ? '::placeholder' : null;
+    const { fontSize, color } = getComputedStyle(element, pseudoElement);
     const least = element.closest('[role=tab]') ? MINIMUM.tabText : MINIMUM.text;
     if (parseFloat(fontSize) < least) report(element, `is set in ${fontSize}`);
 
