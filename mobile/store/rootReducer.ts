@@ -1,7 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { consignmentsSlice } from './consignmentsSlice';
 import { userLeft } from './events';
-import { expensesSlice } from './expensesSlice';
 import { historySlice } from './historySlice';
 import { locationSlice } from './locationSlice';
 import { notesSlice } from './notesSlice';
@@ -16,7 +15,6 @@ const slices = combineSlices(
   historySlice,
   syncSlice,
   revisionsSlice,
-  expensesSlice,
   officeSlice,
   notesSlice,
   locationSlice,

@@ -13,12 +13,12 @@ interface Wording {
 
 export type ExpenseDetails = Omit<ExpenseEntry, 'id'>;
 
-/** Turns what the driver typed into an expense. `today` gives the day on the driver's phone. */
-export function expenseFormSchema(today: () => string, wording: Wording) {
+/** Turns what the driver typed into an expense. `today` is the date on the driver's phone. */
+export function expenseFormSchema(today: string, wording: Wording) {
   const { type, amountCents, litres, date, consignmentId, receiptFileId } = expenseSchema.shape;
   const common = z.object({
     amount: numberField(parseCents, amountCents, wording.amount),
-    date: date.refine((day) => day <= today(), wording.futureDate),
+    date: date.refine((day) => day <= today, wording.futureDate),
     consignmentId,
     receiptFileIds: z.array(receiptFileId).length(1, wording.noReceipt),
   });

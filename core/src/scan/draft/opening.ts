@@ -1,6 +1,9 @@
+import type { Consignment } from '../../consignment/consignment';
 import type { Terms } from '../../consignment/terms';
 import { hashContent } from '../../hashing';
-import type { StepOf } from '../../sync/items';
+import type { Step, StepOf } from '../../sync/items';
+import { draftStep } from '../../sync/steps';
+import type { ScannedNote } from '../recognition';
 
 /** Crockford's base 32: no I, L, O or U, which are misread and misheard. */
 const SYMBOLS = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -42,4 +45,27 @@ export function scanStep(
       decaToken: null,
     },
   };
+}
+
+/** The steps that store `terms`, in a saved draft or a new one, and leave it in `status`. */
+export function buildDraftSteps(
+  source: Consignment | ScannedNote,
+  terms: Terms,
+  status: 'draft' | 'assigned',
+  at: string,
+  newId: () => string,
+): [Step, ...Step[]] {
+  const saveStep =
+    'id' in source
+      ? draftStep(source, terms, { id: newId(), at })
+      : scanStep(terms, source.scanFileId, at, newId);
+  if (status === 'draft') return [saveStep];
+  const assignStep: StepOf<'status'> = {
+    id: newId(),
+    entity: 'status',
+    op: 'update',
+    version: saveStep.version,
+    payload: { consignmentId: saveStep.payload.consignmentId, status, at },
+  };
+  return [saveStep, assignStep];
 }

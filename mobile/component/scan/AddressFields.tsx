@@ -1,0 +1,66 @@
+import { useMemo } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Language } from '@arriero/core/language';
+import { countryName, ROAD_COUNTRIES } from '@arriero/core/scan/countries';
+import { SelectField } from '@/component/common/SelectField';
+import { useLanguage } from '@/i18n/i18n';
+import { useDraftContext } from './DraftContext';
+import { DraftField } from './DraftField';
+
+const FREQUENT_COUNTRIES = ['ES', 'FR', 'PT'];
+
+function listCountryOptions(language: Language) {
+  const toOption = (code: string) => ({ value: code, title: countryName(code, language) });
+  const otherOptions = ROAD_COUNTRIES.filter((code) => !FREQUENT_COUNTRIES.includes(code))
+    .map(toOption)
+    .sort((a, b) => a.title.localeCompare(b.title, language));
+  return [...FREQUENT_COUNTRIES.map(toOption), ...otherOptions];
+}
+
+interface Props {
+  name: 'shipper' | 'consignee' | 'load' | 'unload';
+  isRequired?: boolean;
+}
+
+export function AddressFields({ name, isRequired }: Props) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { form, getWarning } = useDraftContext();
+  const { field: countryField } = useController({ control: form.control, name: `${name}.country` });
+  const country = countryField.value ?? '';
+  const countryOptions = useMemo(() => listCountryOptions(language), [language]);
+
+  return (
+    <>
+      <DraftField
+        name={`${name}.address`}
+        label={t(`scan.address.${name}`)}
+        isRequired={isRequired}
+        autoCapitalize="words"
+      />
+      <View className="flex-row gap-2">
+        <DraftField
+          name={`${name}.postcode`}
+          label={t('scan.postcode')}
+          autoCapitalize="characters"
+          className="w-[42%]"
+        />
+        <DraftField
+          name={`${name}.town`}
+          label={t('scan.town')}
+          autoCapitalize="words"
+          className="flex-1"
+        />
+      </View>
+      <SelectField
+        title={t('scan.country')}
+        selected={country}
+        options={[{ value: '', title: t('scan.noCountry') }, ...countryOptions]}
+        warning={getWarning(countryField.name, country)}
+        onSelect={countryField.onChange}
+      />
+    </>
+  );
+}

@@ -1,3 +1,0 @@
-import { createSlice } from '@reduxjs/toolkit';
-
-export const expensesSlice = createSlice({ name: 'expenses', initialState: {}, reducers: {} });
