@@ -2,18 +2,23 @@ import { distance } from 'fastest-levenshtein';
 import type { Address } from '../consignment/places';
 import { fold } from '../typed/fold';
 import { boxesAbout, boxesOf, type Box } from './layout/boxes';
-import { MAX_WORDS, type TextLine } from './layout/page';
+import type { TextLine } from './layout/page';
 import type { Topic } from './layout/vocabulary';
 import { NOTHING_READ, type Recognition } from './recognition';
 import { readDate } from './values/date';
 import { readGoods } from './values/goods';
+import { relabelGoodsBoxes } from './values/goodsBoxes';
 import { readParty, readPlace } from './values/party';
 import { readPlates } from './values/plates';
 import { doubtful, type Reading, type Readings } from './values/reading';
 import { readReference } from './values/reference';
 
+/** Spaces excluded. About three times the text of a CMR form printed in four languages. */
+export const MAX_PAGE_CHARACTERS = 15_000;
+
 export const fitsOnAPage = (lines: TextLine[]): boolean =>
-  lines.reduce((sum, { words }) => sum + words.length, 0) <= MAX_WORDS;
+  lines.flatMap(({ words }) => words).reduce((sum, { text }) => sum + text.length, 0) <=
+  MAX_PAGE_CHARACTERS;
 
 /** A place is often its party's own address, so the two readings check and complete each other. */
 function compare(party: Readings<Address>, place: Readings<Address>): void {
@@ -43,7 +48,7 @@ function readEnd(boxes: Box[], partyTopics: Topic[], placeTopic: Topic, either: 
 /** Reads a CMR form or a plain "label: value" note, in Spanish, English or French. */
 export function parseNote(lines: TextLine[]): Recognition {
   if (!fitsOnAPage(lines)) return NOTHING_READ;
-  const boxes = boxesOf(lines);
+  const boxes = relabelGoodsBoxes(boxesOf(lines));
   const [shipper, load] = readEnd(boxes, ['shipper', 'supplier'], 'load', 'from');
   const [consignee, unload] = readEnd(boxes, ['consignee', 'customer'], 'unload', 'to');
 

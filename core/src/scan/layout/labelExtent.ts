@@ -5,6 +5,8 @@ export const withoutHints = (text: string): string => text.replace(/\([^)]*(?:\)
 
 /** A colon ends the label, unless it is a later one's, as in "Remitente Acme CIF:". */
 function lengthToColon(rest: string): number | undefined {
+  const [lineNumber] = /^ ?\d\d? ?:(?!\d)/.exec(rest) ?? []; // As in "Goods 2:".
+  if (lineNumber) return lineNumber.length;
   const [toColon, between = ''] = /^((?:[^:\d]|\d(?=\p{L}))*):/u.exec(rest) ?? [];
   const words = withoutHints(between).replace(/[\s.]+$/, '');
   const endsInLabel = phrasesIn(words).at(-1)?.end === words.length;

@@ -1,5 +1,5 @@
 import { tailLength, withoutHints } from './labelExtent';
-import { leadingPhrase, phrasesIn, soundsPrinted, type Phrase } from './phrases';
+import { iteratePhrases, leadingPhrase, phrasesIn, soundsPrinted, type Phrase } from './phrases';
 import { isPart, isTopic, type Part, type Topic } from './vocabulary';
 
 /** "Remitente" has a topic, "CIF" a part, and "CIF del remitente" both. */
@@ -39,6 +39,12 @@ function interpret(text: string, { meaning }: Phrase): Label {
   return isPart(meaning) && topic !== 'other' ? { text, part: meaning } : { text, topic };
 }
 
+/** "De:" and "À:" are linking words anywhere else, so the vocabulary cannot hold them. */
+function matchDirectionLabel(text: string): Label | undefined {
+  const [label, from] = /^(?:(de)|[aà]) ?:/i.exec(text) ?? [];
+  return label ? { text: label, topic: from ? 'from' : 'to' } : undefined;
+}
+
 function labelFrom(start: number, text: string): Label | undefined {
   const phrase = leadingPhrase(text.slice(start));
   if (!phrase) return undefined;
@@ -60,7 +66,7 @@ export function knownLabel(text: string): Label | undefined {
 export function nextLabelAt(value: string): number | undefined {
   const text = value.slice(0, 2 * LONGEST_LABEL);
   if (!/:|\b\d{1,2}\W? \p{Lu}/u.test(text)) return undefined;
-  for (const { start, use } of phrasesIn(text)) {
+  for (const { start, use } of iteratePhrases(text)) {
     const label = labelFrom(0, text.slice(start))?.text;
     if (!label) continue;
     const boxNumber = /(?:^| )\d{1,2}([.)])? $/.exec(text.slice(0, start));
@@ -80,4 +86,4 @@ function unknownLabel(text: string): Label | undefined {
 }
 
 export const leadingLabel = (text: string): Label | undefined =>
-  knownLabel(text) ?? unknownLabel(text.slice(0, LONGEST_LABEL));
+  matchDirectionLabel(text) ?? knownLabel(text) ?? unknownLabel(text.slice(0, LONGEST_LABEL));

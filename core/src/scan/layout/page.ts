@@ -21,9 +21,6 @@ export interface Cell {
   height: number;
 }
 
-/** Several times what a sheet of paper holds. */
-export const MAX_WORDS = 5000;
-
 const COLUMN_GAP_IN_LETTERS = 1.95;
 const RULING = /^(?:[|¦[\]_=~*#•\u2500-\u259f]+|[-—–+.:·…_=]{3,})$/;
 

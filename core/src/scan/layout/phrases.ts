@@ -71,16 +71,30 @@ export function leadingPhrase(text: string): Phrase | undefined {
   return best;
 }
 
-/** Every phrase in the text, each with the place where it starts. */
-export function phrasesIn(text: string): (Phrase & { start: number })[] {
-  const found: (Phrase & { start: number })[] = [];
+type PhraseMatch = Phrase & { start: number };
+
+/** Yields the phrases of `text` in order. Matching is costly, so it stops when the caller does. */
+export function* iteratePhrases(text: string): Generator<PhraseMatch> {
+  let pending: PhraseMatch | undefined;
   for (const { index: start } of text.matchAll(WORD)) {
-    if (start < (found.at(-1)?.end ?? 0)) continue;
+    if (pending && start >= pending.end) {
+      yield pending;
+      pending = undefined;
+    }
+    if (pending?.slips === 0) continue;
     const phrase = leadingPhrase(text.slice(start));
-    if (phrase) found.push({ ...phrase, start, end: start + phrase.end });
+    if (!phrase) continue;
+    const match = { ...phrase, start, end: start + phrase.end };
+    if (!pending || isCloserMatch(match, pending)) pending = match;
   }
-  return found;
+  if (pending) yield pending;
 }
+
+/** "S.L. Destinatario" matches with two errors, and "Destinatario" inside it with none. */
+const isCloserMatch = (inner: PhraseMatch, outer: PhraseMatch) =>
+  inner.end === outer.end && inner.meaning === outer.meaning && inner.slips < outer.slips;
+
+export const phrasesIn = (text: string): PhraseMatch[] => [...iteratePhrases(text)];
 
 /** Whether the text is mostly the words that forms print. */
 export function soundsPrinted(text: string): boolean {

@@ -16,6 +16,7 @@ export const COLUMNS = {
   description: {
     anywhere: `mercancía, goods, marchandise, naturaleza y peso de la mercancía,
       naturaleza de la mercancía, descripción de la mercancía, tipo de mercancía,
+      tipo de carga, descripción de la carga, cargo description, type of goods,
       nature of the goods, description of goods, goods description, nature de la marchandise,
       désignation des marchandises, Bezeichnung des Gutes, natura della merce,
       natureza da mercadoria, aard der goederen, rodzaj towaru`,
@@ -59,6 +60,7 @@ export const TOPICS = {
   shipper: {
     anywhere: `remitente, expedidor, datos del remitente, sender, shipper, consignor, expéditeur,
       Absender, mittente, remetente, afzender, nadawca`,
+    withColon: 'rte, remite, envía, enviado por, sent by, exp',
   },
   /** Stands for the shipper on a note that names none. */
   supplier: {
@@ -68,7 +70,8 @@ export const TOPICS = {
   consignee: {
     anywhere: `destinatario, consignatario, datos del destinatario, consignee, destinataire,
       Empfänger, geadresseerde, odbiorca`,
-    alone: 'receptor, receiver, recipient',
+    alone: 'receptor, receiver, recipient, réceptionnaire',
+    withColon: 'dest, recibe',
   },
   /** Stands for the consignee on a note that names none. */
   customer: { alone: 'cliente, comprador, customer, buyer, client' },
@@ -86,10 +89,10 @@ export const TOPICS = {
       lieu d'enlèvement, lieu de prise en charge, lieu et date de la prise en charge,
       lieu et date de la prise en charge de la marchandise, prise en charge de la marchandise,
       Ort und Tag der Übernahme des Gutes, Übernahme des Gutes, luogo e data della presa in carico,
-      local de carga`,
+      local de carga, punto de recogida`,
     alone: `carga, recogida, cargar en, origin, loading, collection, pickup, collect from,
       loaded at, origine, chargement, enlèvement, prise en charge, départ, Ladeort`,
-    withColon: 'load',
+    withColon: 'load, salida, recoger en',
   },
   unload: {
     anywhere: `destino, destination, fecha y lugar de entrega, fecha y lugar de descarga,
@@ -105,7 +108,7 @@ export const TOPICS = {
       local de entrega, local de descarga`,
     alone: `descarga, entrega, entregar en, unloading, delivery, deliver to,
       livraison, déchargement, arrivée, Entladeort`,
-    withColon: 'unload, drop off',
+    withColon: 'unload, drop off, llegada, livrer à',
   },
   loadDate: {
     anywhere: `fecha de carga, fecha de recogida, fecha del transporte, fecha de salida,
@@ -136,6 +139,7 @@ export const TOPICS = {
   },
   trailer: {
     alone: 'remolque, semirremolque, trailer, semi-trailer, remorque, semi-remorque, Anhänger',
+    withColon: 'semi',
   },
   total: { alone: 'total, totales, totals, totaux' },
   /** Boxes that a draft does not need. Knowing them keeps their content out of the others. */

@@ -4,7 +4,7 @@ import { countryCode } from '../countries';
 import { doubtful, likely, likelyIf, verified, wording, type Readings } from './reading';
 
 export const STREET_WORD =
-  /(?:^|\s)(?:c\/|(?:calle|carrer|avda|av|avenida|avinguda|ctra|carretera|camino|cam[ií]|paseo|plaza|pol|pol[ií]gono|p\.i|parque|nave|muelle|ronda|rue|avenue|bd|boulevard|chemin|route|quai|all[ée]e|impasse|z\.?[ia]c?|street|road|lane|unit|estate|rua|via)(?=[\s.,]|$))/i;
+  /(?:^|\s)(?:c\/|(?:calle|carrer|avda|av|avenida|avinguda|ctra|carretera|camino|cam[ií]|paseo|plaza|pol|pol[ií]gono|p\.i|parque|paraje|nave|muelle|ronda|rue|avenue|bd|boulevard|chemin|route|quai|all[ée]e|impasse|z\.?[ia]c?|street|road|lane|unit|estate|rua|via)(?=[\s.,]|$))/i;
 
 const SPANISH_PROVINCE = new RegExp(
   `^(${`a coruna,la coruna,alava,araba,albacete,alicante,almeria,asturias,avila,badajoz,baleares,

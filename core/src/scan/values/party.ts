@@ -22,7 +22,7 @@ const WRITING_ORDER: (Part | undefined)[] = [
 /** The first box filled in, and later ones such as "CIF del remitente" that add a part to it. */
 function entriesAbout(boxes: Box[], topics: Topic[]): Entry[] {
   const filled = boxesAbout(boxes, ...topics).filter(({ entries }) =>
-    entries.some(({ text }) => text.length > 2),
+    entries.some(({ text }) => text.length > 2 && /[\p{L}\d]/u.test(withoutDates(text))),
   );
   const ofOneTopic = filled.filter(({ topic }) => topic === filled[0]?.topic);
   const main = ofOneTopic.find(({ entries }) => !entries[0]?.part);
