@@ -3,7 +3,6 @@ import { consignmentsSlice } from './consignmentsSlice';
 import { userLeft } from './events';
 import { historySlice } from './historySlice';
 import { locationSlice } from './locationSlice';
-import { notesSlice } from './notesSlice';
 import { officeSlice } from './officeSlice';
 import { revisionsSlice } from './revisionsSlice';
 import { sessionSlice } from './sessionSlice';
@@ -16,7 +15,6 @@ const slices = combineSlices(
   syncSlice,
   revisionsSlice,
   officeSlice,
-  notesSlice,
   locationSlice,
 );
 

@@ -3,6 +3,7 @@ import type { Device } from '@/services/device/device';
 import type { Runtime } from '@/services/runtime';
 import { Sessions } from '@/services/session/sessions';
 import { dataChanged, loginChanged, reachChanged, userArrived, userLeft } from './events';
+import { officeSlice } from './officeSlice';
 import { rootReducer } from './rootReducer';
 import type { ThunkExtra } from './thunk';
 
@@ -20,7 +21,9 @@ export function createStore(device: Device, runtime: Runtime) {
     reducer: rootReducer,
     // Thunks pass drawings and photos around as bytes, which never enter the state.
     middleware: (defaults) =>
-      defaults({ thunk: { extraArgument }, serializableCheck: { ignoreActions: true } }),
+      defaults({ thunk: { extraArgument }, serializableCheck: { ignoreActions: true } }).concat(
+        officeSlice.middleware,
+      ),
   });
   return store;
 }

@@ -14,6 +14,8 @@ interface Props {
   header: ReactNode;
   footer?: ReactElement;
   onEndReached?: () => void;
+  /** Runs alongside the sync on pull to refresh. */
+  onRefresh?: () => unknown;
 }
 
 /** A virtualised list of consignments under headings, with pull to refresh. */
@@ -24,9 +26,12 @@ export function CardList({
   header,
   footer,
   onEndReached,
+  onRefresh,
 }: Props) {
   const dispatch = useAppDispatch();
-  const [isRefreshing, refresh] = usePending(() => dispatch(sendNow()));
+  const [isRefreshing, refresh] = usePending(() =>
+    Promise.all([dispatch(sendNow()), onRefresh?.()]),
+  );
 
   function renderItem({ item, index }: { item: Consignment; index: number }) {
     const above = consignments[index - 1];

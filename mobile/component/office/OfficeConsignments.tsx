@@ -1,6 +1,101 @@
-import { Header } from '@/component/common/Header';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Consignment } from '@arriero/core/consignment/consignment';
+import type { ConsignmentFilter } from '@arriero/core/consignment/search';
+import { Button } from '@/component/common/Button';
+import { EmptyState } from '@/component/common/EmptyState';
 import { Screen } from '@/component/common/Screen';
+import { TabHeader } from '@/component/common/TabHeader';
+import { Text } from '@/component/common/Text';
+import { CardList } from '@/component/consignments/CardList';
+import { ConsignmentCard } from '@/component/consignments/ConsignmentCard';
+import { SyncBadge } from '@/component/outbox/SyncBadge';
+import { useFormat } from '@/i18n/useFormat';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { startLiveUpdates } from '@/store/officeThunks';
+import { useSearchConsignmentsInfiniteQuery } from '@/store/officeSlice';
+import { selectLogin, selectProfile } from '@/store/sessionSlice';
+import { dotted } from '@/utils/dotted';
+import { Filters } from './Filters';
+import { OfficeBanners } from './OfficeBanners';
+import { QueryFallback } from './QueryFallback';
+
+function OfficeCard({ consignment }: { consignment: Consignment }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: consignmentId, driverName, plate } = consignment;
+  return (
+    <ConsignmentCard
+      consignment={consignment}
+      onOpen={() => navigation.navigate('OfficeDetail', { consignmentId })}
+    >
+      <Text size="small" color="soft">
+        {dotted(driverName ?? t('office.noDriver'), plate)}
+      </Text>
+    </ConsignmentCard>
+  );
+}
 
 export function OfficeConsignments() {
-  return <Screen header={<Header title="OfficeConsignments" />} />;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const format = useFormat();
+  const company = useAppSelector(selectProfile)?.company;
+  const login = useAppSelector(selectLogin);
+  const [filter, setFilter] = useState<ConsignmentFilter>({});
+  const query = useSearchConsignmentsInfiniteQuery(filter);
+  const consignments = query.currentData?.pages.flatMap((page) => page.consignments);
+
+  // This initial tab stays mounted, so its subscription serves every office screen.
+  useEffect(() => {
+    if (login === 'active') return dispatch(startLiveUpdates());
+  }, [dispatch, login]);
+
+  function renderFooter() {
+    if (!consignments) return <QueryFallback query={query} />;
+    // RTK Query ignores `fetchNextPage` during a refetch, and `onEndReached` does not fire again.
+    if (query.hasNextPage) {
+      return (
+        <Button
+          className="mt-3"
+          label={t('office.showMore')}
+          busy={query.isFetching}
+          onPress={query.fetchNextPage}
+        />
+      );
+    }
+    if (consignments.length > 0) return undefined;
+    return Object.values(filter).some(Boolean) ? (
+      <EmptyState icon="filter" title={t('office.noMatch')}>
+        <Button label={t('office.filter.clear')} onPress={() => setFilter({})} />
+      </EmptyState>
+    ) : (
+      <EmptyState icon="truck" title={t('office.empty')} message={t('office.emptyHint')} />
+    );
+  }
+
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <TabHeader
+          title={t('common.tabs.consignments')}
+          subtitle={company?.name}
+          right={<SyncBadge />}
+        />
+      }
+    >
+      <Filters filter={filter} onChange={setFilter} />
+      <CardList
+        consignments={consignments ?? []}
+        headingOf={({ plannedDate }) => format.day(plannedDate)}
+        renderCard={(consignment) => <OfficeCard consignment={consignment} />}
+        header={<OfficeBanners refreshFailed={query.isError} />}
+        footer={renderFooter()}
+        onRefresh={query.refetch}
+        onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+      />
+    </Screen>
+  );
 }

@@ -1,3 +1,0 @@
-import { createSlice } from '@reduxjs/toolkit';
-
-export const notesSlice = createSlice({ name: 'notes', initialState: {}, reducers: {} });
