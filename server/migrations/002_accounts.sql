@@ -7,7 +7,8 @@ create table company (
   postcode text not null,
   town text not null,
   country text not null,
-  time_zone text not null
+  time_zone text not null,
+  version integer not null default 1
 );
 call isolate_by_company('company', 'id');
 -- Signing in finds a company by its code, and periodic jobs visit each one.
@@ -22,6 +23,7 @@ create table app_user (
   password_hash text not null,
   saved_signature_file_id digest,
   disabled boolean not null default false,
+  version integer not null default 1,
   primary key (company_id, id),
   unique (company_id, email)
 );

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { count } from '../fields';
 import { companySchema, newPasswordSchema, sessionSchema, userSchema } from './account';
 
 /** The panel's refresh token travels in a cookie that scripts cannot read. */
@@ -12,13 +13,16 @@ export const newUserSchema = userSchema
   .extend(passwordResetSchema.shape);
 export type NewUser = z.infer<typeof newUserSchema>;
 
-/** Whatever is left out stays as it is. */
-export const userEditSchema = userSchema
-  .pick({ role: true, name: true, email: true, disabled: true })
+export const userRecordSchema = userSchema.extend({ version: count });
+export type UserRecord = z.infer<typeof userRecordSchema>;
+
+/** Omitted fields keep their values. An outdated `version` is refused as `stale_version`. */
+export const userEditSchema = userRecordSchema
+  .pick({ role: true, name: true, email: true, disabled: true, version: true })
   .partial();
 export type UserEdit = z.infer<typeof userEditSchema>;
 
-export const usersReplySchema = z.object({ users: z.array(userSchema) });
+export const usersReplySchema = z.object({ users: z.array(userRecordSchema) });
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -36,3 +40,10 @@ export const companyDetailsSchema = companySchema.omit({ id: true, code: true })
   ),
 });
 export type CompanyDetails = z.infer<typeof companyDetailsSchema>;
+
+export const companyRecordSchema = companySchema.extend({ version: count });
+export type CompanyRecord = z.infer<typeof companyRecordSchema>;
+
+/** An outdated `version` is refused as `stale_version`. */
+export const companyEditSchema = companyDetailsSchema.extend({ version: count });
+export type CompanyEdit = z.infer<typeof companyEditSchema>;

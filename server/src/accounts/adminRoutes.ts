@@ -1,9 +1,10 @@
-import { companySchema, userSchema } from '@arriero/core/accounts/account';
 import {
-  companyDetailsSchema,
+  companyEditSchema,
+  companyRecordSchema,
   newUserSchema,
   passwordResetSchema,
   userEditSchema,
+  userRecordSchema,
   usersReplySchema,
 } from '@arriero/core/accounts/administration';
 import { idParams, type Routes } from '../http/routes';
@@ -15,7 +16,10 @@ export const accountAdminRoutes: Routes = async (app) => {
 
   app.get(
     '/admin/company',
-    { config, schema: { summary: "The company's details", response: { 200: companySchema } } },
+    {
+      config,
+      schema: { summary: "The company's details", response: { 200: companyRecordSchema } },
+    },
     (request) => request.inCompany(getCompany),
   );
 
@@ -25,8 +29,8 @@ export const accountAdminRoutes: Routes = async (app) => {
       config,
       schema: {
         summary: "Edit the company's details",
-        body: companyDetailsSchema,
-        response: { 200: companySchema },
+        body: companyEditSchema,
+        response: { 200: companyRecordSchema },
       },
     },
     (request) => request.inCompany((scope) => editCompany(scope, request.body)),
@@ -44,7 +48,7 @@ export const accountAdminRoutes: Routes = async (app) => {
     '/admin/users',
     {
       config,
-      schema: { summary: 'Add a user', body: newUserSchema, response: { 201: userSchema } },
+      schema: { summary: 'Add a user', body: newUserSchema, response: { 201: userRecordSchema } },
     },
     async (request, reply) =>
       reply.status(201).send(await request.inCompany((scope) => createUser(scope, request.body))),
@@ -58,7 +62,7 @@ export const accountAdminRoutes: Routes = async (app) => {
         summary: 'Edit, disable or enable a user',
         params: idParams,
         body: userEditSchema,
-        response: { 200: userSchema },
+        response: { 200: userRecordSchema },
       },
     },
     (request) => request.inCompany((scope) => editUser(scope, request.params.id, request.body)),

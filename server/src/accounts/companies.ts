@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Company, User } from '@arriero/core/accounts/account';
-import type { CompanyDetails, NewUser } from '@arriero/core/accounts/administration';
+import type { CompanyEdit, CompanyRecord, NewUser } from '@arriero/core/accounts/administration';
 import { Refusal } from '@arriero/core/refusal';
 import type { CompanyScope, Database } from '../database/database';
 import { ALL_DRIVERS, OFFICE, recordChanges } from '../feed/changes';
 import { createUser } from './users';
 
-export const getCompany = ({ db, companyId }: CompanyScope): Promise<Company> =>
+export const getCompany = ({ db, companyId }: CompanyScope): Promise<CompanyRecord> =>
   db.selectFrom('company').selectAll().where('id', '=', companyId).executeTakeFirstOrThrow();
 
 export function createCompany(
@@ -27,12 +27,20 @@ export function createCompany(
   });
 }
 
-export async function editCompany(scope: CompanyScope, details: CompanyDetails): Promise<Company> {
+export async function editCompany(scope: CompanyScope, edit: CompanyEdit): Promise<CompanyRecord> {
   const { db, companyId: id } = scope;
-  await db.updateTable('company').set(details).where('id', '=', id).execute();
+  const company = await db
+    .updateTable('company')
+    .set({ ...edit, version: edit.version + 1 })
+    .where('id', '=', id)
+    .where('version', '=', edit.version)
+    .returningAll()
+    .executeTakeFirstOrThrow(
+      () => new Refusal('stale_version', `The company is not at version ${edit.version}`),
+    );
   await recordChanges(
     scope,
     [OFFICE, ALL_DRIVERS].map((audience) => ({ audience, entity: 'profile', id })),
   );
-  return getCompany(scope);
+  return company;
 }

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { userSchema, type User } from '@arriero/core/accounts/account';
-import type { NewUser, UserEdit } from '@arriero/core/accounts/administration';
+import {
+  userRecordSchema,
+  type NewUser,
+  type UserEdit,
+  type UserRecord,
+} from '@arriero/core/accounts/administration';
 import { Refusal } from '@arriero/core/refusal';
 import { hash } from '@node-rs/argon2';
 import type { CompanyScope } from '../database/database';
@@ -8,12 +12,12 @@ import { isUniqueViolation } from '../database/errors';
 import { recordChanges } from '../feed/changes';
 import { found } from '../http/errors';
 
-const USER_COLUMNS = userSchema.keyof().options;
+const USER_COLUMNS = userRecordSchema.keyof().options;
 
 export const selectUsers = ({ db, companyId }: CompanyScope) =>
   db.selectFrom('appUser').select(USER_COLUMNS).where('companyId', '=', companyId).orderBy('name');
 
-export const getUser = async (scope: CompanyScope, id: string): Promise<User> =>
+export const getUser = async (scope: CompanyScope, id: string): Promise<UserRecord> =>
   found(await selectUsers(scope).where('id', '=', id).executeTakeFirst(), 'user');
 
 function refuseTakenEmail(error: unknown): never {
@@ -31,7 +35,7 @@ const deleteSessions = ({ db, companyId }: CompanyScope, userId: string) =>
 export async function createUser(
   { db, companyId }: CompanyScope,
   { password, ...details }: NewUser,
-): Promise<User> {
+): Promise<UserRecord> {
   return db
     .insertInto('appUser')
     .values({ ...details, companyId, id: randomUUID(), passwordHash: await hash(password) })
@@ -40,7 +44,11 @@ export async function createUser(
     .catch(refuseTakenEmail);
 }
 
-export async function editUser(scope: CompanyScope, id: string, edit: UserEdit): Promise<User> {
+export async function editUser(
+  scope: CompanyScope,
+  id: string,
+  edit: UserEdit,
+): Promise<UserRecord> {
   const { db, companyId } = scope;
   // Edits take turns, so that two admins cannot each remove the other.
   await db
@@ -50,10 +58,13 @@ export async function editUser(scope: CompanyScope, id: string, edit: UserEdit):
     .forNoKeyUpdate()
     .execute();
   const before = await getUser(scope, id);
-  const user = { ...before, ...edit };
-  const { role, name, email, disabled } = user;
+  if (edit.version !== undefined && edit.version !== before.version) {
+    throw new Refusal('stale_version', `The user is not at version ${edit.version}`);
+  }
+  const user = { ...before, ...edit, version: before.version + 1 };
+  const { role, name, email, disabled, version } = user;
   await updateUser(scope, id)
-    .set({ role, name, email, disabled })
+    .set({ role, name, email, disabled, version })
     .execute()
     .catch(refuseTakenEmail);
   await selectUsers(scope)
