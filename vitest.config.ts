@@ -7,6 +7,7 @@ export default defineConfig({
   test: {
     // Jest takes *.test.tsx, under the iOS and Android presets, and Playwright takes *.spec.ts.
     include: ['{core,server,mobile,panel,dev,test}/**/*.test.ts'],
+    globalSetup: 'test/support/buildServer.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -22,6 +22,7 @@ import { exportRoutes } from './exports/routes';
 import { feedRoutes } from './feed/routes';
 import { fileRoutes } from './files/routes';
 import { guardRoutes } from './http/access';
+import { closeConnectionsOnShutdown } from './http/draining';
 import { sendError } from './http/errors';
 import { loggerOptions, logRequest } from './http/logging';
 import { openApiOptions } from './http/openApi';
@@ -72,7 +73,7 @@ export function buildApp(config: Config, database: Database): FastifyInstance {
   const app = Fastify({
     logger: loggerOptions(config.logLevel),
     logController: new LogController({ disableRequestLogging: true }),
-    trustProxy: config.trustedProxies || false,
+    trustProxy: config.trustedProxies,
     bodyLimit: LIMITS.jsonBodyBytes,
     // Refusing the whole body would let one outbox item fail its batch.
     onProtoPoisoning: 'remove',
@@ -95,6 +96,7 @@ export function buildApp(config: Config, database: Database): FastifyInstance {
     throw new Refusal('not_found', 'No such route');
   });
   app.addHook('onResponse', logRequest);
+  closeConnectionsOnShutdown(app);
 
   app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY } });
   app.register(compress, { encodings: ['gzip'], globalDecompression: false });

@@ -11,7 +11,16 @@ const publicUrl = z
     const { protocol, hostname } = new URL(address);
     return protocol === 'https:' || LOOPBACK.test(hostname);
   }, 'must be https, except on loopback')
-  .overwrite((address) => address.replace(/\/+$/, ''));
+  .refine((address) => new URL(address).pathname === '/', 'must have no path')
+  .overwrite((address) => new URL(address).origin);
+
+const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+  error: 'expected an IP address or a CIDR range',
+});
+const addressList = z
+  .string()
+  .transform((list) => list.split(',').map((entry) => entry.trim()))
+  .pipe(z.array(addressOrRange));
 
 export const environmentSchema = z.object({
   DATABASE_URL: required.min(1, 'not set'),
@@ -20,14 +29,15 @@ export const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   /** Addresses or ranges of the proxies whose X-Forwarded-For is believed, comma-separated. */
-  TRUSTED_PROXIES: z.string().default(''),
+  TRUSTED_PROXIES: addressList.default([]),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
 /** Throws an error that names every setting that is missing or wrong. */
 export function readConfig(environment: Record<string, string | undefined>) {
-  const settings = parseOrRefuse(environmentSchema, environment);
+  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
+  const settings = parseOrRefuse(environmentSchema, Object.fromEntries(nonEmptyEntries));
   return {
     databaseUrl: settings.DATABASE_URL,
     publicUrl: settings.PUBLIC_URL,

@@ -6,8 +6,8 @@ export let server: TestServer;
 export let company: TestCompany;
 
 /** One server for the test file, and a new company for each test. */
-export function useServer() {
-  beforeAll(async () => void (server = await startTestServer()));
+export function useServer(env: Record<string, string> = {}) {
+  beforeAll(async () => void (server = await startTestServer({ env })));
   beforeEach(async () => void (company = await createTestCompany(server)));
   afterAll(() => server.stop());
 }

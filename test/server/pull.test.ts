@@ -7,6 +7,7 @@ import { LOADING, UNLOADING } from '../samples/consignments';
 import type { Actor } from '../support/client';
 import { decide, work } from '../support/work';
 import { company, idsOf, refusal, server, useServer } from './harness';
+import { holdPull } from './heldPull';
 
 useServer();
 
@@ -40,10 +41,9 @@ test("a full pull brings the profile and the driver's own consignments, and then
 
 test('a held pull returns with a new job for the driver, and with its delivery for the office', async () => {
   const { driver, office } = company;
-  const driverWaits = pull(driver, await cursorOf(driver), 25);
-  await sleep(100);
+  const driverPull = await holdPull(server.database, driver);
   const consignment = await company.createConsignment();
-  expect((await driverWaits).consignments).toEqual([consignment]);
+  expect((await driverPull.reply).body.consignments).toEqual([consignment]);
 
   const officeWaits = pull(office, (await office.get('/consignments/search')).cursor, 25);
   const delivered = await work(driver, consignment, [...LOADING, ...UNLOADING]);
@@ -111,10 +111,9 @@ test('a cursor that cannot be honoured starts a full pull', async () => {
 
 test('a pull held by a user who is then disabled brings nothing', async () => {
   const { driver, admin } = company;
-  const held = driver.request('GET', `/consignments?since=${await cursorOf(driver)}&wait=25`);
-  await sleep(100);
+  const heldPull = await holdPull(server.database, driver);
   await admin.put(`/admin/users/${driver.user.id}`, { disabled: true });
-  expect(await held).toMatchObject(refusal(401, 'unauthenticated'));
+  expect(await heldPull.reply).toMatchObject(refusal(401, 'unauthenticated'));
 });
 
 test('with 32 writers committing late, a paging reader misses no row', async () => {

@@ -1,20 +1,11 @@
-import { execFile, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { promisify } from 'node:util';
 import { serverPath } from '@arriero/server/paths';
 import type { ScratchDatabase } from './database';
 import { serverEnvironment } from './server';
 
-export const npmRun = (args: string[], env: Record<string, string> = {}) =>
-  promisify(execFile)('npm', ['run', '--silent', ...args], {
-    cwd: serverPath('..'),
-    env: { ...process.env, ...env },
-  });
-
-export const buildServer = () => npmRun(['build', '-w', 'server']);
-
-/** The production build, in a process of its own. Call `buildServer` first. */
+/** The production build, in a process of its own. Vitest's global setup builds it. */
 export async function spawnServer(database: ScratchDatabase, overrides: NodeJS.ProcessEnv = {}) {
   const env = await serverEnvironment(database.url, overrides);
   const url = `http://127.0.0.1:${env.PORT}`;

@@ -1,4 +1,5 @@
 import { Refusal } from '@arriero/core/refusal';
+import { normalizeIP } from '@fastify/rate-limit';
 import { addMinutes } from 'date-fns/addMinutes';
 import type { Database } from '../database/database';
 import { sha256 } from '../digest';
@@ -21,7 +22,8 @@ export async function throttled(
   attempt: { account: string; address: string },
   isRight: () => Promise<boolean>,
 ): Promise<boolean> {
-  const key = sha256(`${attempt.address} ${attempt.account}`);
+  // One IPv6 subscriber has a whole /64 network, which `normalizeIP` maps to one address.
+  const key = sha256(`${normalizeIP(attempt.address)} ${attempt.account}`);
   const counted = db
     .selectFrom('passwordFailure')
     .select('failures')
