@@ -62,6 +62,17 @@ test.each(Object.entries(EQUIVALENT_FILES))(
 );
 
 test.each([
+  ['CP de descarga', '69.007', { unloadPostcode: '69007' }],
+  ['Clase ADR', '3.0', { goodsLines: [{ adrClass: '3' }] }],
+  ['Clase ADR', '4,1', { goodsLines: [{ adrClass: '4.1' }] }],
+  ['Número ONU', '1.263', { goodsLines: [{ unNumber: '1263' }] }],
+  ['Número ONU', '336', { goodsLines: [{ unNumber: '0336' }] }],
+])('%s formatted as the number %s is read as a code', async (column, value, expected) => {
+  const file = buildCsv([buildOrder({ [column]: value })]);
+  expect(await readConsignments(file)).toMatchObject([expected]);
+});
+
+test.each([
   ['no_header', () => 'uno;dos\n1;2'],
   ['no_rows', () => CLEAN_CSV.split('\r\n')[0]],
   ['missing_column', () => CLEAN_CSV.replace('Bultos', 'Cajas')],

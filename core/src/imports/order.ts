@@ -22,6 +22,12 @@ const without = (ending: RegExp) => z.string().transform((cell) => cell.replace(
 
 /** Spreadsheets often write a time after a date. */
 const date = without(/[ T]\d\d?:\d\d(:[\d.]+)?( ?[AP]M|Z|[+-]\d\d:?\d\d)?$/i).pipe(writtenDate);
+
+/** Undoes a spreadsheet's number formatting of a numeric code: "28.947" and "28947.0" are "28947". */
+const stripNumberFormat = (code: string) =>
+  code.replace(/^(\d{1,2})[.,\s](\d{3})$/, '$1$2').replace(/^(\d+)[.,]0+$/, '$1');
+
+const postcode = z.string().transform(stripNumberFormat).pipe(terms.loadPostcode.unwrap());
 const country = z.string().transform(countryCode).pipe(terms.loadCountry.unwrap());
 
 /** One row of an import: a trip and one line of its goods. */
@@ -43,12 +49,12 @@ export const orderSchema = (mark?: DecimalMark) =>
       specialPermit: terms.specialPermit,
 
       loadAddress: terms.loadAddress,
-      loadPostcode: terms.loadPostcode,
+      loadPostcode: postcode,
       loadTown: terms.loadTown,
       loadCountry: country,
       loadCoordinates: writtenCoordinates,
       unloadAddress: terms.unloadAddress,
-      unloadPostcode: terms.unloadPostcode,
+      unloadPostcode: postcode,
       unloadTown: terms.unloadTown,
       unloadCountry: country,
       unloadCoordinates: writtenCoordinates,
@@ -61,10 +67,12 @@ export const orderSchema = (mark?: DecimalMark) =>
         .pipe(goods.grossKg),
       marks: goods.marks,
       // Excel takes the next two for numbers: it writes 4.1 as 4,1 and 0336 as 336.
-      adrClass: written((cell) => cell.replace(',', '.')).pipe(goods.adrClass.unwrap()),
-      unNumber: written((cell) => cell.replace(/^(UN|ONU) ?/i, '').padStart(4, '0')).pipe(
-        goods.unNumber.unwrap(),
+      adrClass: written((cell) => stripNumberFormat(cell).replace(',', '.')).pipe(
+        goods.adrClass.unwrap(),
       ),
+      unNumber: written((cell) =>
+        stripNumberFormat(cell.replace(/^(UN|ONU) ?/i, '')).padStart(4, '0'),
+      ).pipe(goods.unNumber.unwrap()),
       shippingName: goods.shippingName,
       packingGroup: written((cell) => cell.toUpperCase()).pipe(goods.packingGroup.unwrap()),
       tunnelCode: goods.tunnelCode,
