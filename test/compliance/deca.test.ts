@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { qrCodeInPdf, readPdf } from '../documents/readPdf';
+import { decodePdfQrCode, readPdf } from '../documents/readPdf';
 import { dangerousGoodsLine, DOMESTIC, LOADING, sampleGoodsLine } from '../samples/consignments';
 import { company, server, useServer } from '../server/harness';
 import { decide, prepareSteps, push, work } from '../support/work';
@@ -30,7 +30,7 @@ test("the QR printed on a DeCA gives a stranger that PDF, with the law's data an
     priceCents: 98_765,
   });
   const printed = await company.driver.get(`/files/${decaFileId}`);
-  const reply = await visit(await qrCodeInPdf(printed));
+  const reply = await visit(await decodePdfQrCode(printed));
 
   expect(reply).toMatchObject({
     status: 200,

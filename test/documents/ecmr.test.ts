@@ -26,7 +26,7 @@ import {
   startLoading,
   UNLOADING,
 } from '../samples/consignments';
-import { qrCodeInPdf, readPdf } from './readPdf';
+import { decodePdfQrCode, readPdf } from './readPdf';
 
 let browser: Browser;
 beforeAll(async () => {
@@ -85,7 +85,7 @@ test('an international note holds what CMR article 6 asks for, on one A4 page', 
     'agree to issue this note in electronic form',
   ]);
   expect(pdf.text.replaceAll(' ', '')).toContain(consignment.signatures[0].contentHash);
-  expect(await qrCodeInPdf(pdf.bytes)).toBe(consignment.copyUrl);
+  expect(await decodePdfQrCode(pdf.bytes)).toBe(consignment.copyUrl);
 });
 
 test('a domestic note is a carta de porte under Ley 15/2009', async () => {

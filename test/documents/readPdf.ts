@@ -1,7 +1,12 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { createCanvas } from '@napi-rs/canvas';
-import jsQR from 'jsqr';
 import { getDocument, OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { PNG } from 'pngjs';
+import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+
+// By default zxing-wasm downloads its WebAssembly binary from a CDN.
+const wasmPath = createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm');
+prepareZXingModule({ overrides: { wasmBinary: readFileSync(wasmPath).buffer } });
 
 // pdf.js takes the buffer for itself, so it is given a copy.
 const open = (bytes: Uint8Array) => getDocument({ data: new Uint8Array(bytes) }).promise;
@@ -31,18 +36,19 @@ export async function readPdf(bytes: Uint8Array) {
   };
 }
 
-export function qrCodeInPng(bytes: Buffer) {
-  const { data, width, height } = PNG.sync.read(bytes);
-  return jsQR(new Uint8ClampedArray(data), width, height)?.data;
+export async function decodeQrCode(image: Buffer): Promise<string> {
+  const [qrCode] = await readBarcodes(image, { formats: ['QRCode'] });
+  if (!qrCode) throw new Error('No QR code found in image');
+  return qrCode.text;
 }
 
-/** Scans a picture of the first page, as a camera would. */
-export async function qrCodeInPdf(bytes: Uint8Array) {
+/** Renders the first page to an image and decodes its QR code. */
+export async function decodePdfQrCode(bytes: Uint8Array) {
   const pdf = await open(bytes);
   const page = await pdf.getPage(1);
   const viewport = page.getViewport({ scale: 3 });
   const canvas = createCanvas(viewport.width, viewport.height);
   await page.render({ canvas: canvas as any, viewport }).promise;
   await pdf.destroy();
-  return qrCodeInPng(canvas.toBuffer('image/png'));
+  return decodeQrCode(canvas.toBuffer('image/png'));
 }

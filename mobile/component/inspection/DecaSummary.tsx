@@ -20,7 +20,7 @@ export function DecaSummary({ consignment }: { consignment: Consignment }) {
 
   return (
     <ScrollView contentContainerClassName="gap-3 px-4 py-3">
-      <Text weight="bold" className="text-center">
+      <Text size="lead" weight="heavy" className="text-center">
         {t('inspection.caption', { number })}
       </Text>
       {decaUrl ? (

@@ -6,7 +6,7 @@ export const inspection = defineTexts({
     summaryTab: 'QR and details',
     pdfTab: 'PDF',
     qrCode: 'QR code of the DeCA',
-    caption: 'Control document (DeCA) {{number}}',
+    caption: 'DeCA {{number}}',
     international: 'International trip: show the e-CMR. It needs no DeCA.',
     unpublished: {
       title: 'The DeCA is not published yet.',
@@ -26,7 +26,7 @@ export const inspection = defineTexts({
     summaryTab: 'QR y datos',
     pdfTab: 'PDF',
     qrCode: 'Código QR del DeCA',
-    caption: 'Documento de control (DeCA) {{number}}',
+    caption: 'DeCA {{number}}',
     international: 'Porte internacional: enseña el e-CMR. No necesita DeCA.',
     unpublished: {
       title: 'El DeCA aún no está publicado.',
