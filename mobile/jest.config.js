@@ -7,6 +7,7 @@ const UNCOMPILED = [
   'nativewind',
   '@noble',
   '@scure',
+  '@remix-run',
   '@reduxjs',
   'react-redux',
   'immer',
@@ -14,6 +15,11 @@ const UNCOMPILED = [
 
 const project = (system) => ({
   preset: `jest-expo/${system}`,
+  roots: ['<rootDir>', '<rootDir>/../test/native'],
+  setupFiles: [
+    '<rootDir>/../test/native/emulateHermes.ts',
+    '<rootDir>/../test/native/mockNativeModules.ts',
+  ],
   testMatch: ['**/*.test.tsx'],
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED.join('|')})`,

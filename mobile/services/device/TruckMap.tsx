@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import MapView, { Marker, type Region } from 'react-native-maps';
 import { colors } from '@/utils/colors';
 import type { MapPin, MapProps } from './device';
@@ -28,6 +28,7 @@ function regionAround(pins: MapPin[]): Region {
 
 export function TruckMap({ pins, onOpen }: MapProps) {
   const map = useRef<MapView>(null);
+  const [isMapReady, setMapReady] = useState(false);
   const fitPins = useEffectEvent(() => map.current?.animateToRegion(regionAround(pins)));
 
   // A truck that merely moves leaves the view where the user put it.
@@ -35,13 +36,17 @@ export function TruckMap({ pins, onOpen }: MapProps) {
     .map(({ id }) => id)
     .sort()
     .join();
-  useEffect(() => fitPins(), [trucks]);
+  useEffect(() => {
+    // Android discards camera commands until onMapReady.
+    if (isMapReady) fitPins();
+  }, [isMapReady, trucks]);
 
   return (
     <MapView
       ref={map}
       style={{ flex: 1 }}
       initialRegion={regionAround(pins)}
+      onMapReady={() => setMapReady(true)}
       toolbarEnabled={false}
       rotateEnabled={false}
       pitchEnabled={false}

@@ -2,7 +2,7 @@ import TextRecognition, { type TextLine as MlKitLine } from '@react-native-ml-ki
 import type { TextLine } from '@arriero/core/scan/layout/page';
 import { createRecognizer } from '@/services/scan/createRecognizer';
 
-function lineOf({ elements, cornerPoints }: MlKitLine): TextLine {
+function toTextLine({ elements, cornerPoints }: MlKitLine): TextLine {
   // The corners run clockwise from the text's own top left.
   const [start, end] = cornerPoints ?? [];
   return {
@@ -11,7 +11,9 @@ function lineOf({ elements, cornerPoints }: MlKitLine): TextLine {
   };
 }
 
-export const recognizer = createRecognizer(async (imageUri) => {
+export async function readTextLines(imageUri: string): Promise<TextLine[]> {
   const { blocks } = await TextRecognition.recognize(imageUri);
-  return blocks.flatMap(({ lines }) => lines.map(lineOf));
-});
+  return blocks.flatMap(({ lines }) => lines.map(toTextLine));
+}
+
+export const recognizer = createRecognizer(readTextLines);

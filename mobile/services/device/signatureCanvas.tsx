@@ -92,6 +92,12 @@ export function signatureCanvasOn(SheetView: ComponentType<SheetProps>) {
       onStroke();
     }
 
+    // iOS may terminate the WebView's process. The page reloads blank, and any pending read is lost.
+    function restorePage() {
+      sheet.current?.fromData(strokes.current);
+      if (readers.current.length > 0) sheet.current?.readSignature();
+    }
+
     return (
       <View
         style={{ flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' }}
@@ -109,8 +115,7 @@ export function signatureCanvasOn(SheetView: ComponentType<SheetProps>) {
             onGetData={(json) => (strokes.current = JSON.parse(json))}
             onOK={answerReaders}
             onEmpty={() => answerReaders(null)}
-            // iOS may end the WebView's process in the background; the page then loads again, blank.
-            onLoadEnd={() => sheet.current?.fromData(strokes.current)}
+            onLoadEnd={restorePage}
           />
         </View>
       </View>
