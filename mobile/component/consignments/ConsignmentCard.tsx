@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Consignment } from '@arriero/core/consignment/consignment';
-import { adrClassesOf } from '@arriero/core/consignment/goods';
 import { isActive } from '@arriero/core/consignment/status';
 import { Card } from '@/component/common/Card';
 import { StatusChip } from '@/component/common/StatusChip';
 import { Text } from '@/component/common/Text';
 import { Touchable } from '@/component/common/Touchable';
+import { AdrSuffix } from './AdrSuffix';
 import { useSummary } from './useSummary';
 
 interface Props {
@@ -20,7 +20,6 @@ interface Props {
 
 export function ConsignmentCard({ consignment, onOpen, children, action }: Props) {
   const summary = useSummary();
-  const adrClasses = adrClassesOf(consignment.goodsLines);
 
   return (
     <Card active={isActive(consignment.status)}>
@@ -34,9 +33,7 @@ export function ConsignmentCard({ consignment, onOpen, children, action }: Props
         </Text>
         <Text>
           {summary.goods(consignment)}
-          {adrClasses.length > 0 && (
-            <Text weight="bold" color="stop">{` ADR\u00A0${adrClasses.join(', ')}`}</Text>
-          )}
+          <AdrSuffix goodsLines={consignment.goodsLines} />
         </Text>
         {children}
       </Touchable>

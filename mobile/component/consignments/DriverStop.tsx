@@ -17,10 +17,13 @@ export function DriverStop({ consignment, stop }: { consignment: Consignment; st
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const record = useRecordStep();
-  const { status, timeline } = consignment;
+  const { status, timeline, signatures } = consignment;
   const { contactName, contactPhone } = placeOf(consignment, stop);
   const isNext = status !== 'draft' && nextStop(status) === stop;
-  const canArrive = isNext && !timeline[`arrived_${stop}`];
+  // Waiting time is billed from the arrival, so it cannot be recorded once work at the stop began.
+  const hasWorkStarted =
+    stop === 'load' ? status !== 'assigned' : signatures.some(({ role }) => role === 'consignee');
+  const canArrive = isNext && !hasWorkStarted && !timeline[`arrived_${stop}`];
 
   return (
     <StopCard

@@ -26,15 +26,18 @@ export function useSummary() {
 
   const weight = ({ goodsLines }: Load) => format.kg(goodsTotals(goodsLines).grossKg);
 
-  function goods(load: Load) {
-    const [first, ...others] = new Set(load.goodsLines.map((line) => line.description));
+  function describeGoods({ goodsLines }: Load) {
+    const [first, ...others] = new Set(goodsLines.map((line) => line.description));
     if (first === undefined) return t('consignments.noGoods');
-    const what =
-      others.length > 0
-        ? t('consignments.moreGoods', { first, more: format.number(others.length) })
-        : first;
-    return dotted(what, packages(load), weight(load));
+    return others.length > 0
+      ? t('consignments.moreGoods', { first, more: format.number(others.length) })
+      : first;
   }
 
-  return { route, packages, weight, goods };
+  const goods = (load: Load) =>
+    load.goodsLines.length > 0
+      ? dotted(describeGoods(load), packages(load), weight(load))
+      : describeGoods(load);
+
+  return { route, packages, weight, describeGoods, goods };
 }

@@ -18,6 +18,7 @@ import { selectConsignment } from '@/store/consignmentsSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/sessionSlice';
 import { deliver } from '@/store/signingThunks';
+import { dotted } from '@/utils/dotted';
 
 export function ConfirmDelivery({ route, navigation }: ScreenProps<'ConfirmDelivery'>) {
   const { consignmentId } = route.params;
@@ -66,7 +67,7 @@ export function ConfirmDelivery({ route, navigation }: ScreenProps<'ConfirmDeliv
       <SignatureImage fileId={signature.imageFileId} label={t('common.signatureOf.consignee')} />
       <Fact
         label={consignment.consignee.name}
-        value={[signature.signerName, signature.signerIdDoc].filter(Boolean).join(' · ')}
+        value={dotted(signature.signerName, signature.signerIdDoc)}
         detail={format.dateTime(signature.signedAt)}
       />
       <Card>

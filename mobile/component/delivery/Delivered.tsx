@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { ScreenProps } from '@/app/routes';
 import { Button } from '@/component/common/Button';
 import { ButtonRow } from '@/component/common/ButtonRow';
@@ -13,12 +13,18 @@ import { useFormat } from '@/i18n/useFormat';
 import { selectConsignment, selectNotice } from '@/store/consignmentsSlice';
 import { useAppSelector } from '@/store/hooks';
 import { selectPendingOf } from '@/store/syncSlice';
+import { dotted } from '@/utils/dotted';
 import { SendingState } from './SendingState';
+
+/** Fractions of the window height, so that a small phone shows the QR code without scrolling. */
+const CHECK_MARK_RATIO = 0.1;
+const QR_CODE_RATIO = 0.22;
 
 export function Delivered({ route, navigation }: ScreenProps<'Delivered'>) {
   const { consignmentId } = route.params;
   const { t } = useTranslation();
   const format = useFormat();
+  const { height } = useWindowDimensions();
   const consignment = useAppSelector((state) => selectConsignment(state, consignmentId));
   const notice = useAppSelector((state) => selectNotice(state, consignmentId));
   const pending = useAppSelector((state) => selectPendingOf(state, consignmentId));
@@ -51,24 +57,25 @@ export function Delivered({ route, navigation }: ScreenProps<'Delivered'>) {
         </>
       }
     >
-      <View className="grow items-center justify-end gap-1 pt-1">
-        <View className="h-[72px] w-[72px] items-center justify-center rounded-full bg-ok">
-          <Icon name="check" size={40} color="white" />
-        </View>
+      <View className="grow items-center justify-end gap-2 pt-1">
+        <Icon name="circle-check" size={Math.round(height * CHECK_MARK_RATIO)} color="ok" />
         <Text role="heading" size="display" weight="heavy">
           {t('common.status.delivered')}
         </Text>
-        <Text className="text-center">
-          {[number, unloadTown, time].filter(Boolean).join(' · ')}
-        </Text>
+        <Text className="text-center">{dotted(number, unloadTown, time)}</Text>
       </View>
       <SendingState consignmentId={consignmentId} />
       <View className="grow">
         {copyUrl ? (
           <>
-            <QrCode value={copyUrl} label={t('documents.copyCode')} size={148} />
+            <QrCode
+              value={copyUrl}
+              label={t('documents.copyCode')}
+              size={Math.round(height * QR_CODE_RATIO)}
+            />
             <Text size="small" color="soft" className="text-center">
-              {t('delivery.copyHint')} {pending && t('delivery.copyPending')}
+              {t('delivery.copyHint')}
+              {pending ? `\n${t('delivery.copyPending')}` : null}
             </Text>
           </>
         ) : null}

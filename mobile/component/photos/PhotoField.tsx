@@ -29,6 +29,7 @@ export function PhotoField<Values extends FieldValues, Output>({
               <StoredImage
                 fileId={fileId}
                 label={t('reservations.photo.numbered', { number: at + 1 })}
+                resizeMode={fileIds.length > 1 ? 'cover' : 'contain'}
                 className="h-40 rounded-2xl bg-tile"
               />
               <View className="absolute right-2 top-2">

@@ -11,6 +11,7 @@ import { Chip } from '@/component/common/Chip';
 import { FormField } from '@/component/common/FormField';
 import { Section } from '@/component/common/Section';
 import { asksForValue, FOUND_VALUES } from './foundValues';
+import { isConsigneeUnavailable } from './reasonTopics';
 import type { ReservationForm } from './useReservationForm';
 
 const PRESENT_AT = { load: ['driver', 'shipper'], unload: ['driver', 'consignee'] } as const;
@@ -56,18 +57,20 @@ export function RemarkFields({ form: { control, getValues }, reason, stop }: Pro
         error={errorOf('text')}
         multiline
       />
-      <Section title={t('reservations.raisedBy')}>
-        <ButtonRow>
-          {PRESENT_AT[stop].map((role) => (
-            <Chip
-              key={role}
-              label={t(`common.signer.${role}`)}
-              selected={raisedBy.value === role}
-              onPress={() => raisedBy.onChange(role)}
-            />
-          ))}
-        </ButtonRow>
-      </Section>
+      {!isConsigneeUnavailable(reason) && (
+        <Section title={t('reservations.raisedBy')}>
+          <ButtonRow>
+            {PRESENT_AT[stop].map((role) => (
+              <Chip
+                key={role}
+                label={t(`common.signer.${role}`)}
+                selected={raisedBy.value === role}
+                onPress={() => raisedBy.onChange(role)}
+              />
+            ))}
+          </ButtonRow>
+        </Section>
+      )}
     </>
   );
 }

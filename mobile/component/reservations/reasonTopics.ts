@@ -63,3 +63,7 @@ export const TOPICS: Record<Stop, Topic[]> = {
     { name: 'failed', icon: 'ban', reasons: FAILED_DELIVERY_REASONS },
   ],
 };
+
+/** True for the reasons that only the driver can raise, and that no consignee signature follows. */
+export const isConsigneeUnavailable = (reason: ReservationReason): boolean =>
+  reason === 'nobody_present' || reason === 'will_not_sign';

@@ -14,6 +14,7 @@ import { useAppDispatch } from '@/store/hooks';
 import { addReservation } from '@/store/signingThunks';
 import { useSchemaForm } from '@/utils/useSchemaForm';
 import { withUnit } from './foundValues';
+import { isConsigneeUnavailable } from './reasonTopics';
 
 /** `signer` is who had the pad open, when the reservation is raised from there. */
 export function useReservationForm(consignment: Consignment, signer?: SignerRole) {
@@ -32,6 +33,7 @@ export function useReservationForm(consignment: Consignment, signer?: SignerRole
 
   function pick(picked: ReservationReason) {
     if (picked !== reason) form.setValue('foundValue', '');
+    if (isConsigneeUnavailable(picked)) form.setValue('raisedBy', 'driver');
     form.setValue('reason', picked);
     form.clearErrors();
     setRepicking(false);

@@ -16,6 +16,7 @@ import { NoteChanged } from './NoteChanged';
 import { PadScreen } from './PadScreen';
 import { SignedSummary } from './SignedSummary';
 import { SignerFields } from './SignerFields';
+import { useCloseWhenSignerUnavailable } from './useCloseWhenSignerUnavailable';
 import { useLandscape } from './useLandscape';
 import { useSigning } from './useSigning';
 
@@ -34,6 +35,7 @@ function SignatureBox({ consignment, role, driver }: Props) {
     role,
     driver,
   );
+  useCloseWhenSignerUnavailable(consignment);
   const addReservation = () =>
     navigation.navigate('AddReservation', { consignmentId: consignment.id, raisedBy: role });
 

@@ -1,26 +1,26 @@
 import { View } from 'react-native';
 import type { Consignment } from '@arriero/core/consignment/consignment';
-import { adrClassesOf } from '@arriero/core/consignment/goods';
 import { describeReservation } from '@arriero/core/consignment/reservationWording';
 import { WORDS } from '@arriero/core/documents/wording';
 import { Icon } from '@/component/common/Icon';
 import { Text } from '@/component/common/Text';
+import { AdrSuffix } from '@/component/consignments/AdrSuffix';
 import { useSummary } from '@/component/consignments/useSummary';
 import { useLanguage } from '@/i18n/i18n';
+import { dotted } from '@/utils/dotted';
 
-/** Goods, places and reservations at a glance. */
+/** Reservations precede the route: on a small phone the last lines are visible only by scrolling. */
 export function SignedSummary({ consignment }: { consignment: Consignment }) {
   const language = useLanguage();
   const summary = useSummary();
   const { reservationEntries, goodsLines } = consignment;
-  const adrClasses = adrClassesOf(goodsLines).join(', ');
   return (
     <View className="gap-1">
       <Text weight="bold">
-        {summary.goods(consignment)}
-        {adrClasses ? <Text weight="bold" color="stop">{` ADR\u00A0${adrClasses}`}</Text> : null}
+        {summary.describeGoods(consignment)}
+        <AdrSuffix goodsLines={goodsLines} />
       </Text>
-      <Text size="small">{summary.route(consignment)}</Text>
+      <Text size="small">{dotted(summary.packages(consignment), summary.weight(consignment))}</Text>
       {reservationEntries.length === 0 && (
         <Text size="small" color="soft">
           {WORDS.noReservations[language]}
@@ -32,6 +32,7 @@ export function SignedSummary({ consignment }: { consignment: Consignment }) {
           {describeReservation(entry, language)}
         </Text>
       ))}
+      <Text size="small">{summary.route(consignment)}</Text>
     </View>
   );
 }

@@ -27,7 +27,7 @@ export function SignerFields({ form, consignment, role }: Props) {
   const [site] = useState({ consignment, role });
   const { value: earlier = [] } = useLoaded(findEarlierSigners, site);
   const earlierNames = earlier.slice(0, NAMES_THAT_FIT).map(({ signerName }) => signerName);
-  const [isNamed, setNamed] = useState(false);
+  const [isNamed, setNamed] = useState(form.getValues('signerName') !== '');
 
   function pick(name: string) {
     form.setValue('signerName', name, { shouldValidate: true });
