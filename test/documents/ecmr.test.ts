@@ -10,9 +10,11 @@ import {
 import type { Terms } from '@arriero/core/consignment/terms';
 import { renderEcmrHtml } from '@arriero/core/documents/ecmrHtml';
 import { imagesOfEcmr } from '@arriero/core/documents/ecmrSigning';
+import { LIMITS } from '@arriero/core/limits';
 import { chromiumOptions, printToPdf } from '@arriero/dev/host/chromium';
 import {
   assignedConsignment,
+  dangerousGoodsLine,
   digestOf,
   drive,
   IVAN,
@@ -108,7 +110,17 @@ test('dangerous goods are printed in their legal order, and count in the totals'
   expectAll(text, ['UN 1263 PINTURA, 3, II, (D/E)', 'Total 66 23 220,5 kg']);
 });
 
-test.each([8, 21, 60])(
+test('a note with dangerous goods, two reservations and an amendment fits on one page', async () => {
+  const assigned = assignedConsignment({ goodsLines: [sampleGoodsLine(), dangerousGoodsLine()] });
+  const loaded = drive(assigned, [reserve(), ...LOADING, reserve({ text: '2 palés' })]).consignment;
+  const decision = { at: MORNING, reason: 'Avería' };
+  const amended = amendConsignment(loaded, { trailerPlate: 'R 1111 BBB' }, decision).consignment;
+
+  const { pages } = await print(drive(amended, UNLOADING).consignment);
+  expect(pages).toHaveLength(1);
+});
+
+test.each([8, 21, 60, LIMITS.goodsLines])(
   'a note of %i goods lines keeps its signatures together, cuts no row and leaves no page blank',
   async (length) => {
     const goodsLines = Array.from({ length }, (_, at) =>

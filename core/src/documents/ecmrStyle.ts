@@ -20,7 +20,7 @@ export const ecmrStyle = (footer: string) => html.raw`<style>
   * { box-sizing: border-box; margin: 0; }
   body {
     padding: 0 1px;
-    font: 9pt/1.3 Helvetica, Arial, sans-serif;
+    font: 9pt/1.2 Helvetica, Arial, sans-serif;
     color: ${ink};
     overflow-wrap: anywhere;
     -webkit-print-color-adjust: exact;
@@ -51,7 +51,7 @@ export const ecmrStyle = (footer: string) => html.raw`<style>
   h2 b { flex: none; margin-right: 1.5mm; font-size: 10pt; line-height: 1; }
 
   .masthead { display: flex; flex-grow: 0; justify-content: space-between; padding: 2.5mm 2mm 2mm 3mm; }
-  h1 { font-size: 10pt; color: ${pen}; text-transform: uppercase; }
+  h1 { font-size: 9.5pt; color: ${pen}; text-transform: uppercase; }
   h1 i { font-size: 8pt; }
   .number { margin: 3mm 0; font-size: 15pt; font-weight: bold; }
   .number em { margin-right: 1mm; padding: 1mm 3mm; border: 2px solid; border-radius: 50%; font-size: 13pt; color: ${pen}; }
@@ -74,7 +74,7 @@ export const ecmrStyle = (footer: string) => html.raw`<style>
   .reservation p { display: inline-block; margin-right: 3mm; }
   .reservation > b { flex: 0 0 8mm; }
   .reservation + .reservation { margin-top: 1mm; padding-top: 1mm; border-top: 1px solid ${rule}; }
-  .ink { height: 22mm; margin: 1.2mm 0; padding: 1.5mm; background: ${pad}; line-height: 19mm; text-align: center; color: ${soft}; }
+  .ink { height: 20mm; margin: 1mm 0; padding: 1mm; background: ${pad}; line-height: 18mm; text-align: center; color: ${soft}; }
   img { display: block; width: 100%; height: 100%; object-fit: contain; }
 
   .annex { padding-top: 4mm; }
