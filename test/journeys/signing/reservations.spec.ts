@@ -1,0 +1,131 @@
+import { LIMITS } from '@arriero/core/limits';
+import { readPdf } from '../../documents/readPdf';
+import { LOADING, reserve, sign, startLoading } from '../../samples/consignments';
+import { decide } from '../../support/work';
+import {
+  createNoiseJpeg,
+  openCamera,
+  sharePdf,
+  takePhoto,
+  tapButtons,
+  waitForServerCopy,
+  ZIGZAG_STROKES,
+} from '../driver/actions';
+import { expect, test } from '../driver/fixtures';
+import { getField, getHeading, getImage, getText } from '../driver/locators';
+
+test('a signer raises a reservation from the pad without losing the drawing', async ({
+  phone,
+  company,
+  openSeededConsignment,
+}) => {
+  const consignment = await openSeededConsignment([startLoading]);
+  await tapButtons(phone, 'Shipper signature');
+  await getField(phone, 'Signer name').fill('Vicent Roig');
+  await phone.drawSignature(ZIGZAG_STROKES);
+
+  await tapButtons(phone, 'Add reservation', 'Goods', 'Goods wet');
+  await getField(phone, 'Details').fill('2 pallets');
+  await takePhoto(phone);
+  await expect(getImage(phone, 'Photo 1')).toBeVisible();
+  await tapButtons(phone, 'Save reservation');
+  await expect(getText(phone, 'Goods wet. 2 pallets')).toBeVisible();
+  await tapButtons(phone, 'Confirm');
+
+  await waitForServerCopy(company, consignment, {
+    reservationEntries: [{ raisedBy: 'shipper', photoFileIds: [expect.any(String)] }],
+    signatures: [{ signerName: 'Vicent Roig', reservationIds: [expect.any(String)] }],
+  });
+});
+
+test('a different trailer is flagged for the admin', async ({
+  phone,
+  company,
+  openSeededConsignment,
+}) => {
+  const consignment = await openSeededConsignment([startLoading]);
+  await tapButtons(phone, 'Add reservation', 'Count, weight, trailer or seal', 'Trailer differs');
+  await getField(phone, 'Real trailer plate').fill('R 1111 BBB');
+  await tapButtons(phone, 'Save reservation');
+
+  await waitForServerCopy(company, consignment, {
+    flags: ['trailer_differs'],
+    reservationEntries: [{ foundValue: 'R 1111 BBB' }],
+  });
+});
+
+test('"Will not sign" closes the pad and leaves the consignment in transit, flagged', async ({
+  phone,
+  company,
+  openSeededConsignment,
+}) => {
+  const consignment = await openSeededConsignment(LOADING);
+  await tapButtons(phone, 'Consignee signature', 'Add reservation');
+  await tapButtons(phone, 'Cannot deliver', 'Will not sign', 'Save reservation');
+
+  await expect(getText(phone, 'Not delivered.')).toBeVisible();
+  await expect.poll(() => phone.orientation).toBe('portrait');
+  await waitForServerCopy(company, consignment, {
+    status: 'in_transit',
+    flags: ['delivery_failed'],
+    reservationEntries: [{ raisedBy: 'driver' }],
+  });
+});
+
+test('a reservation added after the consignee signed reopens their pad', async ({
+  phone,
+  openSeededConsignment,
+}) => {
+  await openSeededConsignment([...LOADING, sign('consignee')]);
+  await tapButtons(phone, 'Add reservation', 'Goods', 'Goods damaged', 'Save reservation');
+  await expect(getHeading(phone, 'Consignee signature')).toBeVisible();
+});
+
+test('a cancelled note is shared with its signatures and reservations', async ({
+  phone,
+  company,
+  openSeededConsignment,
+}) => {
+  const consignment = await openSeededConsignment([
+    ...LOADING,
+    reserve({ reason: 'goods_refused' }),
+  ]);
+  await decide(company.admin, consignment, 'cancel', { reason: 'Vuelve a origen' });
+
+  const { text, images } = await readPdf(await sharePdf(phone));
+  expect(text).toContain('CANCELLED · NOT DELIVERED');
+  expect(text).toContain('Goods refused');
+  expect(images).toBe(2);
+});
+
+test('the reservation form is restored after the app is killed with the camera open', async ({
+  phone,
+  openSeededConsignment,
+}) => {
+  await openSeededConsignment([startLoading]);
+  await tapButtons(phone, 'Add reservation', 'Goods', 'Goods wet');
+  await getField(phone, 'Details').fill('2 pallets');
+  await openCamera(phone);
+
+  await phone.restart();
+  await expect(getText(phone, 'Goods wet')).toBeVisible();
+  await expect(getField(phone, 'Details')).toHaveValue('2 pallets');
+});
+
+test('a PDF with the maximum photo count stays under the upload limit', async ({
+  phone,
+  company,
+  openSeededConsignment,
+}) => {
+  const photoFileIds = [];
+  for (let index = 0; index < LIMITS.photosPerConsignment; index++) {
+    photoFileIds.push(await company.driver.upload(createNoiseJpeg(1024, 768)));
+  }
+  await openSeededConsignment([...LOADING, reserve({ photoFileIds }), sign('consignee')]);
+  await expect(getImage(phone, /^Photo \d+ of the reservation$/)).toHaveCount(photoFileIds.length);
+  await tapButtons(phone, 'Deliver', 'Deliver');
+
+  const pdf = await sharePdf(phone);
+  expect(pdf.length).toBeLessThan(LIMITS.fileBytes);
+  expect((await readPdf(pdf)).images).toBe(photoFileIds.length + 3);
+});
