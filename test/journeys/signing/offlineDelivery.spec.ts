@@ -1,4 +1,4 @@
-import { qrCodeInPng, readPdf } from '../../documents/readPdf';
+import { decodeQrCode, readPdf } from '../../documents/readPdf';
 import { deliver, digestOf, LOADING, sign } from '../../samples/consignments';
 import {
   createSavedSignature,
@@ -188,7 +188,7 @@ test('the Delivered screen gives the consignee the stored PDF and its public lin
   await expect(getText(phone, 'The office has received the e-CMR.')).toBeVisible();
 
   expect(digestOf(await sharePdf(phone))).toBe(docHash);
-  expect(qrCodeInPng(await getImage(phone, /QR code/).screenshot())).toBe(copyUrl);
+  expect(await decodeQrCode(await getImage(phone, /QR code/).screenshot())).toBe(copyUrl);
 });
 
 test('Deliver can be retried after the PDF could not be stored', async ({
