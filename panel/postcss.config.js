@@ -1,0 +1,3 @@
+export default {
+  plugins: { tailwindcss: { config: `${import.meta.dirname}/tailwind.config.cjs` } },
+};

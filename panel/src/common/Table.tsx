@@ -1,0 +1,93 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button';
+
+const PAGE_SIZE = 100;
+
+export interface Column<Row> {
+  title: string;
+  cell: (row: Row) => ReactNode;
+  /** `numeric` is right-aligned. Neither kind wraps. */
+  kind?: 'numeric' | 'nowrap';
+}
+
+interface Props<Row> {
+  label: string;
+  columns: Column<Row>[];
+  rows: Row[];
+  getRowKey?: (row: Row) => string;
+  /** Shown in place of a table with no rows. */
+  empty?: ReactNode;
+}
+
+const KIND_CLASSES = {
+  numeric: 'whitespace-nowrap text-right tabular-nums',
+  nowrap: 'whitespace-nowrap',
+};
+const getCellClasses = (kind?: keyof typeof KIND_CLASSES) =>
+  `px-2 py-2.5 ${kind ? KIND_CLASSES[kind] : ''}`;
+
+export function Table<Row>({ label, columns, rows, getRowKey, empty }: Props<Row>) {
+  if (rows.length === 0) {
+    return <p className="rounded-2xl bg-tile px-6 py-10 text-center text-soft">{empty}</p>;
+  }
+  return (
+    // Focusable, so that a keyboard can scroll a table wider than the window.
+    <div role="group" aria-label={label} tabIndex={0} className="overflow-x-auto">
+      <table aria-label={label} className="w-full text-left">
+        <thead>
+          <tr className="border-b border-line text-sm">
+            {columns.map(({ title, kind }) => (
+              <th key={title} scope="col" className={getCellClasses(kind)}>
+                {title}
+              </th>
+            ))}
+          </tr>
+        </thead>
+        <tbody>
+          {rows.map((row, index) => (
+            <tr key={getRowKey?.(row) ?? index} className="border-b border-rule hover:bg-wash">
+              {columns.map(({ title, kind, cell }) => (
+                <td key={title} className={getCellClasses(kind)}>
+                  {cell(row) || '–'}
+                </td>
+              ))}
+            </tr>
+          ))}
+        </tbody>
+      </table>
+    </div>
+  );
+}
+
+/** A table of in-memory rows that renders one more page at a time. */
+export function PagedTable<Row>({ rows, ...tableProps }: Props<Row>) {
+  const { t } = useTranslation();
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  return (
+    <>
+      <Table {...tableProps} rows={rows.slice(0, visibleCount)} />
+      {rows.length > visibleCount && (
+        <div className="text-center">
+          <Button onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}>
+            {t('common.showMore')}
+          </Button>
+        </div>
+      )}
+    </>
+  );
+}
+
+/** A cell with a primary value above a secondary one. */
+export const TwoLineCell = ({
+  primary,
+  secondary,
+}: {
+  primary: ReactNode;
+  secondary: ReactNode;
+}) => (
+  <>
+    <div>{primary || '–'}</div>
+    <div className="text-sm text-soft">{secondary}</div>
+  </>
+);

@@ -1,0 +1,40 @@
+import { vehicleSchema, type Vehicle } from '@arriero/core/directory/records';
+import { useTranslation } from 'react-i18next';
+import { saveRecord } from '../api/queries';
+import { CheckField } from '../forms/fields';
+import { FormDialog } from '../forms/Form';
+import { PlateField } from '../forms/identifierFields';
+import { useRecordId } from '../forms/useRecordId';
+
+const vehicleFormSchema = vehicleSchema.omit({ companyId: true }).partial({ version: true });
+
+export function VehicleDialog({ vehicle }: { vehicle?: Vehicle }) {
+  const { t } = useTranslation();
+  const values = {
+    id: useRecordId(vehicle),
+    version: vehicle?.version,
+    plate: vehicle?.plate ?? '',
+    trailerPlate: vehicle?.trailerPlate ?? '',
+    archived: vehicle?.archived ?? false,
+  };
+  return (
+    <FormDialog
+      title={t(vehicle ? 'vehicles.edit' : 'vehicles.new')}
+      parentPath="/vehicles"
+      schema={vehicleFormSchema}
+      values={values}
+      save={(body) => saveRecord('/admin/vehicles', body)}
+      errorMessages={{ duplicate: t('vehicles.duplicate') }}
+    >
+      <PlateField name="plate" label={t('fields.plate')} autoFocus />
+      <PlateField
+        name="trailerPlate"
+        label={t('vehicles.usualTrailer')}
+        hint={t('vehicles.usualTrailerHint')}
+      />
+      {vehicle && (
+        <CheckField name="archived" label={t('fields.archived')} hint={t('fields.archivedHint')} />
+      )}
+    </FormDialog>
+  );
+}
