@@ -51,7 +51,7 @@ execute function refuse_change();
 -- A row without the columns that are no part of the document.
 create function document_of(c consignment) returns jsonb language sql stable
 return to_jsonb(c) - array[
-  'flags', 'version', 'updated_at', 'chain_sequence', 'chain_hash',
+  'flags', 'custody', 'version', 'updated_at', 'chain_sequence', 'chain_hash',
   'copy_token', 'deca_token', 'deca_file_id'
 ];
 

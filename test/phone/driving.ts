@@ -3,6 +3,7 @@ import type { SignerRole } from '@arriero/core/consignment/signature';
 import { nextAction } from '@arriero/core/consignment/status';
 import { termsOf, type Terms } from '@arriero/core/consignment/terms';
 import { expenseEntrySchema, type ExpenseEntry } from '@arriero/core/expenses/expense';
+import { scanStep } from '@arriero/core/scan/draft/opening';
 import type { Step, StepOf } from '@arriero/core/sync/items';
 import {
   arrivalStep,
@@ -90,19 +91,8 @@ export async function perform(phone: TestPhone, id: string, deeds: Deed[]): Prom
 }
 
 export async function openingOfScan(services: UserServices): Promise<StepOf<'consignment'>> {
-  const { id, at } = stampOf(services.runtime);
-  const payload = {
-    consignmentId: services.runtime.newId(),
-    at,
-    number: `E-${id.slice(0, 8)}`,
-    source: 'scan',
-    revision: 1,
-    terms: sampleTerms(),
-    scanFileId: await storeImage(services),
-    copyToken: null,
-    decaToken: null,
-  } as const;
-  return { id, entity: 'consignment', op: 'create', version: 0, payload };
+  const { runtime } = services;
+  return scanStep(sampleTerms(), await storeImage(services), stampOf(runtime).at, runtime.newId);
 }
 
 /** Returns the new draft's id. */

@@ -68,26 +68,27 @@ describe('after the server is restored from an older backup', () => {
     expect(user.savedSignatureFileId).toBe(digestOf(image));
   });
 
-  test("a relief driver's delivery is applied once the office repeats the lost handover", async () => {
-    const { api, phone, panel, otherDriver, phoneOf, id } = await driverWithJob();
-    const reliefPhone = await phoneOf('otherDriver');
-    const backup = api.createBackup();
-    await perform(phone, id, LOAD);
-    await panel.assign(id, otherDriver.user.id);
-    await reliefPhone.sync();
-    await perform(reliefPhone, id, [sign('driver'), ...UNLOAD]);
-    const { docHash } = reliefPhone.shown(id);
-    api.restoreBackup(backup);
-    await reliefPhone.sync();
-    await phone.sync();
-    expect((await panel.read(id)).flags).toContain('work_refused');
+  test.each(['first', 'last'])(
+    "a relief driver's delivery comes back when that phone syncs %s",
+    async (order) => {
+      const { api, phone, panel, otherDriver, phoneOf, id } = await driverWithJob();
+      const reliefPhone = await phoneOf('otherDriver');
+      const backup = api.createBackup();
+      await perform(phone, id, LOAD);
+      await panel.assign(id, otherDriver.user.id);
+      await reliefPhone.sync();
+      await perform(reliefPhone, id, [sign('driver'), ...UNLOAD]);
+      const { docHash, signatures } = reliefPhone.shown(id);
+      api.restoreBackup(backup);
 
-    await panel.assign(id, otherDriver.user.id);
-    await reliefPhone.sync();
+      if (order === 'first') await reliefPhone.sync();
+      await phone.sync();
+      await reliefPhone.sync();
 
-    expect(await panel.read(id)).toMatchObject({ status: 'delivered', docHash });
-    expect(reliefPhone.pending).toEqual([]);
-  });
+      expect(await panel.read(id)).toMatchObject({ status: 'delivered', docHash, signatures });
+      expect(reliefPhone.pending).toEqual([]);
+    },
+  );
 
   test('a kill at any operation of the recovery loses nothing', async () => {
     for (let operationCount = 1, wasKilled = true; wasKilled; operationCount++) {

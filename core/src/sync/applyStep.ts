@@ -1,7 +1,7 @@
 import { handOver } from '../consignment/amendments';
 import { ChangeBuilder, type Change } from '../consignment/change';
 import type { Consignment, Driver, Status } from '../consignment/consignment';
-import { publicLink } from '../consignment/links';
+import { publicLink, tokenOfLink } from '../consignment/links';
 import { openConsignment } from '../consignment/opening';
 import { formatAddress, placeOf } from '../consignment/places';
 import { FAILED_DELIVERY_REASONS, photosLeft, type Reservation } from '../consignment/reservation';
@@ -14,12 +14,18 @@ import {
   STATUS_BEFORE,
   type Advance,
 } from '../consignment/status';
-import { termsOf } from '../consignment/terms';
+import { termsOf, type Terms } from '../consignment/terms';
 import { hashContent, sameContent } from '../hashing';
 import { LIMITS } from '../limits';
 import { Refusal, refuseIfMissing, type Problem } from '../refusal';
 import { isSignedWork, timeOfStep, type Step, type StepOf } from './items';
-import { keepAfterEnd, settleDelivery, settleSignedContent, settleSigningDriver } from './races';
+import {
+  keepAfterEnd,
+  recoverHandover,
+  settleDelivery,
+  settleSignedContent,
+  settleSigningDriver,
+} from './races';
 
 export interface StepContext {
   driver: Driver;
@@ -83,9 +89,37 @@ function open(
     terms,
     at,
   );
-  handOver(change.set({ scanFileId, revision }), driver, { reason: null, at });
+  handOver(change.set({ scanFileId, revision }), driver, {
+    reason: null,
+    at: payload.heldSince ?? at,
+  });
   // A phone opens one of the panel's consignments only when the server has lost it.
   return source === 'panel' ? change.flag('recovered_from_phone') : change;
+}
+
+function editDraft(change: ChangeBuilder, terms: Terms): void {
+  const { consignment } = change;
+  change
+    .set({ ...terms, revision: consignment.revision + 1 })
+    .record('edited', { from: termsOf(consignment), to: terms, reason: null });
+}
+
+/** No document prints a consignment's id, so its id and link token together come from a pull. */
+const hasLinkToken = ({ copyUrl }: Consignment, { payload }: StepOf<'consignment'>): boolean =>
+  copyUrl !== null && tokenOfLink(copyUrl) === payload.copyToken;
+
+/** The restored server has the consignment, but not its handover to this driver. */
+function rejoinCustody(
+  consignment: Consignment,
+  opening: StepOf<'consignment'>,
+  driver: Driver,
+): ChangeBuilder {
+  const { at, revision, terms } = opening.payload;
+  const change = new ChangeBuilder(consignment, at);
+  // The edits that completed the draft were lost too, and without them it cannot be assigned.
+  if (consignment.status === 'draft' && revision > consignment.revision) editDraft(change, terms);
+  recoverHandover(change, opening, driver);
+  return change;
 }
 
 function advance(change: ChangeBuilder, target: Advance, driver: Driver): ChangeBuilder {
@@ -166,9 +200,7 @@ function take(change: ChangeBuilder, step: Step, context: StepContext): boolean 
 
   switch (step.entity) {
     case 'draft':
-      change
-        .set({ ...step.payload.terms, revision: consignment.revision + 1 })
-        .record('edited', { from: termsOf(consignment), to: step.payload.terms, reason: null });
+      editDraft(change, step.payload.terms);
       return false;
     case 'status':
       advance(change, step.payload.status, context.driver).record('status_changed', {
@@ -211,6 +243,10 @@ export function applyStep(
     return { ...open(step, context).finish(context.now), outcome: 'accepted' };
   }
   if (!consignment?.custody.some(({ driverId }) => driverId === context.driver.id)) {
+    if (consignment && step.entity === 'consignment' && hasLinkToken(consignment, step)) {
+      const change = rejoinCustody(consignment, step, context.driver);
+      return { ...change.finish(context.now), outcome: 'conflict' };
+    }
     throw new Refusal('not_found', 'No such consignment for this driver');
   }
   checkHashes(consignment, step);

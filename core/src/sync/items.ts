@@ -39,6 +39,8 @@ const openingStep = item(
     scanFileId: optional(digest),
     copyToken: optional(linkTokenSchema),
     decaToken: optional(linkTokenSchema),
+    /** In a recovery, when it was handed to this driver. Absent if it has since been taken away. */
+    heldSince: instant.optional(),
   }),
 );
 const draftStep = item('draft', ['update'], happening.extend({ terms: termsSchema }));

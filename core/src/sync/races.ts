@@ -2,6 +2,7 @@ import { amendableTermsOf, applyAmendment, handOver } from '../consignment/amend
 import type { ChangeBuilder } from '../consignment/change';
 import type { Driver } from '../consignment/consignment';
 import type { SignedContent } from '../consignment/signedContent';
+import { hasEnded } from '../consignment/status';
 import { termsOf, type Terms } from '../consignment/terms';
 import { sameContent } from '../hashing';
 import { isSignedWork, type Step, type StepOf } from './items';
@@ -77,6 +78,36 @@ export function settleDelivery(
   if (sameContent(held, terms)) return wasHandedOver;
   overrideTerms(change.set(terms), held);
   return true;
+}
+
+/**
+ * Repeats a handover that a restore lost. The driver becomes the current one if theirs is the
+ * latest handover, and otherwise a former one, whose signed work is accepted all the same.
+ */
+export function recoverHandover(
+  change: ChangeBuilder,
+  opening: StepOf<'consignment'>,
+  driver: Driver,
+): void {
+  const { heldSince, at } = opening.payload;
+  const { custody, status, driverId, driverName } = change.consignment;
+  const [firstHolder] = custody;
+  const isLatestHandover =
+    heldSince !== undefined &&
+    custody.every(({ since }) => Date.parse(since) < Date.parse(heldSince));
+
+  change.flag('recovered_from_phone');
+  if (hasEnded(status) || (firstHolder && !isLatestHandover)) {
+    const formerHolder = { driverId: driver.id, since: firstHolder?.since ?? at };
+    change.set({ custody: [formerHolder, ...custody] }).record('work_kept', { item: opening });
+    return;
+  }
+  handOver(change, driver, { reason: null, at: heldSince ?? at });
+  change.record('reassigned', {
+    from: driverId && { id: driverId, name: driverName },
+    to: { id: driver.id, name: driver.name },
+    reason: null,
+  });
 }
 
 /** Cancelled and delivered are final, so later work lives only in the audit trail. */

@@ -119,7 +119,11 @@ export const deliveryStep = (
 });
 
 /** What gives a restored server back a consignment that it lost, ready for the driver's steps. */
-export function recoverySteps(consignment: Consignment, newId: () => string): Step[] {
+export function recoverySteps(
+  consignment: Consignment,
+  newId: () => string,
+  heldSince?: string,
+): Step[] {
   const { number, source, revision, scanFileId, copyUrl, decaUrl, timeline, updatedAt } =
     consignment;
   const stamp = { id: newId(), at: timeline.draft ?? updatedAt };
@@ -135,6 +139,7 @@ export function recoverySteps(consignment: Consignment, newId: () => string): St
       scanFileId,
       copyToken: copyUrl && tokenOfLink(copyUrl),
       decaToken: decaUrl && tokenOfLink(decaUrl),
+      heldSince,
     }),
   };
   return timeline.assigned

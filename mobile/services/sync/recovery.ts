@@ -83,8 +83,9 @@ async function resendConsignment(tx: Transaction, stored: StoredConsignment, new
   const steps = (await listJournal(tx, id)).map(({ item }) => item).filter(isStep);
   if (!isOpen(stored) && !steps.some(isSignedWork)) return;
 
+  const heldSince = stored.hold === 'held' ? stored.shown.custody.at(-1)?.since : undefined;
   // The opening carries the terms as they now stand, so it takes the place of the steps to them.
-  const opening = recoverySteps(stored.shown, newId);
+  const opening = recoverySteps(stored.shown, newId, heldSince);
   for (const step of steps.filter(isPreparation)) await setServerVersion(tx, step.id, 0);
   for (const step of [...opening].reverse()) await addToJournal(tx, step, 'start');
   await requeue(tx, id, [...opening, ...steps.filter((step) => !isPreparation(step))]);

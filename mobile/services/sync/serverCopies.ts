@@ -103,6 +103,8 @@ export async function withdraw(tx: Transaction, id: string): Promise<void> {
 
 /** Work that the server may not have seen keeps it with this driver, who may have the goods. */
 export async function receiveWithdrawal(tx: Transaction, id: string): Promise<void> {
+  // A former driver is sent no copy, so any change may be the step that a refused item lacked.
+  await liftRefusals(tx, id, SERVER_WAS_BEHIND);
   const stored = await findConsignment(tx, id);
   if (stored?.hold !== 'held') return;
   const unseenWork = await stepsBeyond(tx, id, stored.serverCopy);
