@@ -14,38 +14,36 @@ export function Outbox({ navigation }: ScreenProps<'Outbox'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const pending = useAppSelector(selectPendingWork);
-  const header = <Header title={t('outbox.title')} />;
+  // Refused work goes only by its own Retry, so Send now would do nothing for it.
+  const hasWaitingWork = pending.some(({ refusal }) => !refusal);
 
-  if (pending.length === 0) {
-    return (
-      <Screen
-        header={header}
-        footer={<Button variant="primary" label={t('common.close')} onPress={navigation.goBack} />}
-      >
-        <EmptyState icon="check" title={t('outbox.allSent')} message={t('outbox.allSentHint')} />
-      </Screen>
-    );
-  }
+  const footer = hasWaitingWork ? (
+    <Button
+      key="send"
+      variant="primary"
+      icon="cloud-arrow-up"
+      label={t('outbox.sendNow')}
+      onPress={() => dispatch(sendNow())}
+    />
+  ) : (
+    <Button variant="primary" label={t('common.close')} onPress={navigation.goBack} />
+  );
+
   return (
-    <Screen
-      header={header}
-      footer={
-        <Button
-          key="send"
-          variant="primary"
-          icon="cloud-arrow-up"
-          label={t('outbox.sendNow')}
-          onPress={() => dispatch(sendNow())}
-        />
-      }
-    >
-      <ConnectionBanner />
+    <Screen header={<Header title={t('outbox.title')} />} footer={footer}>
+      {pending.length > 0 ? (
+        <ConnectionBanner />
+      ) : (
+        <EmptyState icon="check" title={t('outbox.allSent')} message={t('outbox.allSentHint')} />
+      )}
       {pending.map((work) => (
         <PendingCard key={work.id} work={work} />
       ))}
-      <Text size="small" color="soft">
-        {t('outbox.howItGoes')}
-      </Text>
+      {hasWaitingWork && (
+        <Text size="small" color="soft">
+          {t('outbox.howItGoes')}
+        </Text>
+      )}
     </Screen>
   );
 }

@@ -41,6 +41,8 @@ export function PendingCard({ work }: { work: PendingWork }) {
   const summary = useSummary();
   const { id, kind, number, items, refusal, pdfFileId } = work;
   const consignment = useAppSelector((state) => selectConsignment(state, id));
+  // Any other record is replaced whole by each write, so only its last item describes it.
+  const describedItems = kind === 'consignment' ? items : items.slice(-1);
 
   return (
     <Card>
@@ -57,7 +59,7 @@ export function PendingCard({ work }: { work: PendingWork }) {
           {summary.route(consignment)}
         </Text>
       )}
-      <Text>{dotted(...new Set(items.map((item) => describeItem(item, t, format))))}</Text>
+      <Text>{dotted(...new Set(describedItems.map((item) => describeItem(item, t, format))))}</Text>
       <LastTry work={work} />
       {refusal && (
         <>

@@ -8,7 +8,9 @@ export function describeItem(item: OutboxItem, t: TFunction, format: Formatters)
   if (item.entity === 'signature') return t(`common.signatureOf.${item.payload.role}`);
   if (item.entity === 'status') return t(`outbox.reached.${item.payload.status}`);
   if (item.entity === 'expense' && item.op !== 'delete') {
-    return dotted(format.money(item.payload.amountCents), format.date(item.payload.date));
+    const { type, amountCents, date } = item.payload;
+    return dotted(t(`expenses.types.${type}`), format.money(amountCents), format.date(date));
   }
+  if (item.entity === 'note' && item.op !== 'delete') return item.payload.text;
   return t(`outbox.item.${item.entity}`);
 }

@@ -30,7 +30,7 @@ export const outbox = defineTexts({
       reservation: 'Reservation',
       delivery: 'Delivery and e-CMR',
       savedSignature: 'Change to your signature',
-      note: 'Note for the office',
+      note: 'Deleted note',
       expense: 'Deleted expense',
     },
     reached: {
@@ -46,7 +46,7 @@ export const outbox = defineTexts({
     allSent: 'Está todo enviado.',
     allSentHint: 'La oficina tiene todo tu trabajo.',
     howItGoes:
-      'Se envía solo cuando hay cobertura. Con la app cerrada puede tardar: al abrirla se envía al momento.',
+      'Se envía automáticamente cuando hay cobertura. Con la app cerrada puede tardar: al abrirla se envía al momento.',
     waiting: 'En espera',
     refused: 'Rechazado',
     notTried: 'Aún no se ha intentado.',
@@ -69,7 +69,7 @@ export const outbox = defineTexts({
       reservation: 'Reserva',
       delivery: 'Entrega y e-CMR',
       savedSignature: 'Cambio de tu firma',
-      note: 'Nota para la oficina',
+      note: 'Nota eliminada',
       expense: 'Gasto eliminado',
     },
     reached: {
