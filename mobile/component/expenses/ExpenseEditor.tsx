@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { ScreenProps } from '@/app/routes';
 import { Banner } from '@/component/common/Banner';
 import { Button } from '@/component/common/Button';
@@ -32,8 +33,11 @@ export function ExpenseEditor({ title, expense }: { title: string; expense?: Sto
   const type = useWatch({ control, name: 'type' });
   const [isFinished, setFinished] = useState(false);
 
-  const submitForm = form.handleSubmit(async (details) =>
-    setFinished(await recordStep(dispatch(saveExpense({ ...details, id: expense?.id })))),
+  // The keyboard would cover the error of a missing receipt.
+  const submitForm = form.handleSubmit(
+    async (details) =>
+      setFinished(await recordStep(dispatch(saveExpense({ ...details, id: expense?.id })))),
+    () => Keyboard.dismiss(),
   );
   const removeExpense = async (id: string) =>
     setFinished(await recordStep(dispatch(deleteExpense(id))));

@@ -1,3 +1,4 @@
+import { EXPENSE_TYPE_LABELS } from '@arriero/core/labels';
 import { defineTexts } from '@/i18n/defineTexts';
 
 export const expenses = defineTexts({
@@ -6,7 +7,7 @@ export const expenses = defineTexts({
     empty: 'No expenses yet.',
     emptyHint: 'Add fuel, tolls and meals with a photo of the receipt.',
     monthTotal: '{{month}}: {{total}} in total',
-    types: { fuel: 'Fuel', toll: 'Toll', meal: 'Meal' },
+    types: EXPENSE_TYPE_LABELS.en,
     status: { pending: 'Pending', synced: 'Sent', refused: 'Not accepted' },
     newTitle: 'New expense',
     editTitle: 'Edit expense',
@@ -41,7 +42,7 @@ export const expenses = defineTexts({
     empty: 'Aún no hay gastos.',
     emptyHint: 'Añade combustible, peajes y dietas con una foto del tique.',
     monthTotal: '{{month}}: {{total}} en total',
-    types: { fuel: 'Combustible', toll: 'Peaje', meal: 'Dieta' },
+    types: EXPENSE_TYPE_LABELS.es,
     status: { pending: 'Pendiente', synced: 'Enviado', refused: 'No aceptado' },
     newTitle: 'Nuevo gasto',
     editTitle: 'Editar gasto',

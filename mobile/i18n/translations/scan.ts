@@ -12,7 +12,7 @@ export const scan = defineTexts({
     camera: {
       denied: {
         title: 'Camera access is off',
-        message: 'Open settings and allow Camera for Arriero, or choose a photo of the note.',
+        message: 'Allow it in settings, or choose a photo of the note.',
       },
       failed: {
         title: 'The camera did not start',
@@ -23,9 +23,9 @@ export const scan = defineTexts({
     photo: 'Photo of the paper note',
     unreadable: "Couldn't read the note, fill it in manually.",
     checkAll: 'Compare the details with the paper, then confirm.',
-    checkMarked: 'Compare the details with the paper, above all those marked “Check”.',
+    checkMarked: 'Compare the details with the paper, especially those marked “Check this”.',
     finishDraft: 'Fill in what is missing, then confirm.',
-    checkField: 'Check',
+    checkField: 'Check this',
     requiredField: 'Needed to confirm',
     name: { shipper: 'Shipper name', consignee: 'Consignee name' },
     taxId: 'Tax ID',
@@ -71,7 +71,7 @@ export const scan = defineTexts({
   },
   es: {
     title: 'Escanear',
-    framingHint: 'Encuadra la carta de porte entera.',
+    framingHint: 'Encuadra la hoja entera.',
     takePhoto: 'Hacer foto',
     choosePhoto: 'Elegir de la galería',
     torchOn: 'Encender la luz',
@@ -80,7 +80,7 @@ export const scan = defineTexts({
     camera: {
       denied: {
         title: 'Sin acceso a la cámara',
-        message: 'Abre los ajustes y permite la cámara a Arriero, o elige una foto del papel.',
+        message: 'Permítela en los ajustes o elige una foto del papel.',
       },
       failed: {
         title: 'La cámara no arranca',
@@ -91,9 +91,9 @@ export const scan = defineTexts({
     photo: 'Foto de la carta de porte',
     unreadable: 'No se ha podido leer la carta de porte, rellénala a mano.',
     checkAll: 'Compara los datos con el papel y confirma.',
-    checkMarked: 'Compara los datos con el papel, sobre todo los marcados con «Revisa».',
+    checkMarked: 'Compara los datos con el papel, sobre todo los marcados con «Revísalo».',
     finishDraft: 'Rellena lo que falta y confirma.',
-    checkField: 'Revisa',
+    checkField: 'Revísalo',
     requiredField: 'Necesario para confirmar',
     name: { shipper: 'Nombre del remitente', consignee: 'Nombre del destinatario' },
     taxId: 'NIF',
