@@ -143,6 +143,11 @@ describe('a plain note', () => {
     ]);
   });
 
+  it('does not read a label and the start of its value as a longer label', () => {
+    const text = 'Remitente: Acme\nDirección: Ctra. Rute km 1,5, 14900 Lucena';
+    expect(parseText(text).fields.shipper?.address).toBe('Ctra. Rute km 1,5');
+  });
+
   it('prefers the loading date to other dates', () => {
     const text = 'Fecha: 5/1/27\nFecha de entrega: 11/01/2027\nFecha de carga: 8 de enero de 2027';
     expect(parseText(text).fields.date).toBe('2027-01-08');

@@ -53,7 +53,9 @@ export function leadingPhrase(text: string): Phrase | undefined {
   let best: Phrase | undefined;
   let bestScore = 0;
   let read = '';
-  for (const { 0: word, index } of text.slice(0, LONGEST_PHRASE).matchAll(WORD)) {
+  // No phrase spans a colon: "Dirección: Ctra." is not a misread "Dirección de carga".
+  const [beforeColon = ''] = text.slice(0, LONGEST_PHRASE).split(':');
+  for (const { 0: word, index } of beforeColon.matchAll(WORD)) {
     const wordKey = keyOf(word);
     read += wordKey;
     if (!read || /^\d+$/.test(word)) break;

@@ -36,9 +36,10 @@ const isProvince = (text: string) => SPANISH_PROVINCE.test(fold(text));
 const isStreet = (text: string) => /\d/.test(text) || STREET_WORD.test(text);
 const isNumberedStreet = (text: string) => /^\d{4} /.test(text) && STREET_WORD.test(text);
 
-/** Splits at commas, dashes and brackets, but not inside "km 4,5". */
+/** Splits at commas, dashes and brackets, but not inside "km 4,5". Drops a French "Cedex 2". */
 export const segmentsOf = (text: string): string[] =>
   text
+    .replace(/ cedex(?: \d\d?)?\b/i, '')
     .replace(/(km\.? ?\d+),(\d{1,3})\b/gi, '$1\0$2')
     .split(/[,;·•()]|\s[-–—/]\s/)
     .map((segment) => segment.replace('\0', ',').replace(/^[\s.:–—/-]+|[\s:–—/-]+$/g, ''))
