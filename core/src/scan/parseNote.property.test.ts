@@ -61,9 +61,10 @@ it('parses words with any frames and angles', () => {
 });
 
 it.each(['1', '1.', ' ,', '(', 'a', 'en ', 'Peso: ', 'CIF:', 'Remitente / ', 'Origen\t', 'x\n'])(
-  'parses %j repeated 1,000 times',
+  'parses %j repeated up to the page limit',
   (fragment) => {
-    expectConfidenceForEveryField(linesOfText(`Mercancía: ${fragment.repeat(1000)}x`));
+    const text = 'Mercancía: '.padEnd(MAX_PAGE_CHARACTERS, fragment);
+    expectConfidenceForEveryField(linesOfText(text));
   },
 );
 

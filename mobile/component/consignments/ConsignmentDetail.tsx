@@ -11,6 +11,7 @@ import { ControlDocumentNotice } from '@/component/inspection/ControlDocumentNot
 import { LocationBanner } from '@/component/location/LocationBanner';
 import { useKeepAwake } from '@/component/location/useKeepAwake';
 import { SyncBanners } from '@/component/outbox/SyncBanners';
+import { DraftNotice } from '@/component/scan/DraftNotice';
 import { SigningNotices } from '@/component/signature/SigningNotices';
 import { selectConsignment, selectIsWithdrawn } from '@/store/consignmentsSlice';
 import { useAppSelector } from '@/store/hooks';
@@ -49,6 +50,7 @@ function Detail({ consignment, driverId }: { consignment: Consignment; driverId:
       <StatusTimeline consignment={consignment} />
       <DetailNews consignment={consignment} isWithdrawn={isWithdrawn} />
       <SyncBanners />
+      {next && status === 'draft' && <DraftNotice consignment={consignment} />}
       {next && <SigningNotices consignment={consignment} />}
       {next && <ControlDocumentNotice consignment={consignment} />}
       <Stop consignment={consignment} stop="load" />

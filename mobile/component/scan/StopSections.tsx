@@ -20,18 +20,15 @@ export function StopSections({ stop }: { stop: Stop }) {
   const role = PARTY_AT[stop];
   const [party, place] = useWatch({ control: form.control, name: [role, stop] });
   const { clientId, name, taxId } = party;
-  const partyAddress = addressValues(party);
 
   const clients = useMemo(
     () => suggestClients(directory.clients, { name, taxId }),
     [directory.clients, name, taxId],
   );
   const isLinked = clients.some((client) => client.id === clientId && client.name === name);
-  const canCopyAddress =
-    partyAddress.address !== '' &&
-    formatAddress(partyAddress) !== formatAddress(addressValues(place));
+  const canCopyAddress = Boolean(party.address) && !place.address;
 
-  function setPlace(address: Address) {
+  function setPlace(address: Partial<Address>) {
     form.setValue(stop, addressValues(address), { shouldDirty: true });
   }
 
@@ -68,7 +65,7 @@ export function StopSections({ stop }: { stop: Stop }) {
           <Button
             icon="copy"
             label={t(`scan.copyAddress.${role}`)}
-            onPress={() => setPlace(partyAddress)}
+            onPress={() => setPlace(party)}
           />
         )}
         <AddressFields name={stop} isRequired />
