@@ -46,6 +46,11 @@ test('there are domestic and international consignments', async () => {
   expect(new Set(consignments.map(isDomestic))).toEqual(new Set([true, false]));
 });
 
+test('one consignment is flagged for the admin', async () => {
+  const consignments = await listConsignments(OFFICE_EMAIL);
+  expect(consignments.flatMap(({ flags }) => flags)).toEqual(['trailer_differs']);
+});
+
 test('one driver has no work', async () => {
   expect(await listConsignments('nuria@ribera.example')).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Consignment } from '@arriero/core/consignment/consignment';
-import { placeOf } from '@arriero/core/consignment/places';
+import { isDomestic, placeOf } from '@arriero/core/consignment/places';
 import type { Remark } from '@arriero/core/consignment/reservation';
 import type { SignerRole } from '@arriero/core/consignment/signature';
 import { nextStop } from '@arriero/core/consignment/status';
@@ -9,6 +9,7 @@ import { imagesOfEcmr } from '@arriero/core/documents/ecmrSigning';
 import type { Point } from '@arriero/core/navigation/directions';
 import type { Step } from '@arriero/core/sync/items';
 import * as steps from '@arriero/core/sync/steps';
+import { withDeca } from '@arriero/test/compliance/support';
 import type { Actor } from '@arriero/test/support/client';
 import { printToPdf } from '../host/chromium';
 import type { Studio } from './haulier';
@@ -33,7 +34,7 @@ export class Trip {
 
   async load(finding?: Finding) {
     await this.startLoading();
-    if (finding) await this.reserve(finding);
+    if (finding) await this.addReservation(finding);
     await this.sign(31, 'shipper');
     await this.sign(1, 'driver');
     await this.step(4, (note, stamp) => steps.statusStep(note, 'in_transit', stamp));
@@ -41,7 +42,7 @@ export class Trip {
 
   async deliver(finding?: Finding) {
     await this.step(0, steps.arrivalStep);
-    if (finding) await this.reserve(finding);
+    if (finding) await this.addReservation(finding);
     await this.sign(38, 'consignee');
     await this.step(1, async (note, stamp) => {
       const pdf = await this.print(steps.asDelivered(note, stamp.at));
@@ -66,6 +67,12 @@ export class Trip {
     await this.admin.post(`/admin/consignments/${this.id}/${decision}`, { ...request, version });
   }
 
+  /** The server issues the DeCA in a job, which must run before the clock moves on. */
+  async waitForDeca(version: number) {
+    const consignment = await this.read();
+    if (isDomestic(consignment)) await withDeca(this.admin, consignment, version);
+  }
+
   private read(): Promise<Consignment> {
     return this.driver.get(`/consignments/${this.id}`);
   }
@@ -82,7 +89,7 @@ export class Trip {
     await push(this.driver, await build(note, { id: randomUUID(), at }));
   }
 
-  private reserve(finding: Finding) {
+  addReservation(finding: Finding) {
     const remark = { foundValue: null, text: '', photoFileIds: [], ...finding };
     return this.step(9, (note, stamp) => steps.reservationStep(note, remark, stamp));
   }

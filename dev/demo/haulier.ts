@@ -79,7 +79,9 @@ export async function foundHaulier(studio: Studio, details: Omit<Company, 'id'>)
     const truck = TRUCKS[order.driver];
     const vehicleId = await register('/admin/vehicles', truck);
     const { id } = await draft({ ...order, ...truck, vehicleId, driverId: driver.user.id });
-    return new Trip(studio, id, driver, admin);
+    const trip = new Trip(studio, id, driver, admin);
+    await trip.waitForDeca(1);
+    return trip;
   }
 
   return { actor, draft, dispatch };

@@ -154,6 +154,7 @@ async function underWay({ clock }: Studio, { dispatch, actor }: Haulier) {
     trailer: { trailerPlate: 'R 7716 BDH' },
     reason: 'Avería del equipo de frío: transbordo en la base.',
   });
+  await vegetables.waitForDeca(2);
   await writeNote(
     supervisor,
     vegetables,
@@ -165,7 +166,12 @@ async function underWay({ clock }: Studio, { dispatch, actor }: Haulier) {
   const tiles = await dispatch({ ...TILES, driver: IONUT, days: [0, 0], reference: 'ALB-7802' });
   clock.goToMinutesAgo(40);
   await tiles.startLoading();
-  clock.goToMinutesAgo(21);
+  await tiles.addReservation({
+    raisedBy: 'driver',
+    reason: 'trailer_differs',
+    foundValue: 'R 2290 BCX',
+  });
+  clock.goToMinutesAgo(15);
   await tiles.reportPosition(pointAlong('Onda → Getafe', 0));
 }
 
