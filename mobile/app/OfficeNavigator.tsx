@@ -1,6 +1,5 @@
 import { Account } from '@/component/account/Account';
 import { ChangePassword } from '@/component/account/ChangePassword';
-import { NoteViewer } from '@/component/documents/NoteViewer';
 import { OfficeConsignments } from '@/component/office/OfficeConsignments';
 import { OfficeDetail } from '@/component/office/OfficeDetail';
 import { OfficeMap } from '@/component/office/OfficeMap';
@@ -24,7 +23,6 @@ export function OfficeNavigator() {
     <Stack.Navigator screenOptions={NO_HEADER}>
       <Stack.Screen name="Home" component={OfficeTabs} />
       <Stack.Screen name="OfficeDetail" component={OfficeDetail} />
-      <Stack.Screen name="NoteViewer" component={NoteViewer} />
       <Stack.Screen name="Outbox" component={Outbox} />
       <Stack.Screen name="ChangePassword" component={ChangePassword} />
     </Stack.Navigator>

@@ -81,12 +81,12 @@ export const locationSlice = createSlice({
       .addCase(loadLocationSettings.rejected, (state) => {
         state.notice = 'unread';
       })
-      // At once, so that a phone whose storage is full does not keep its driver at the notice.
-      .addCase(markNoticeRead.pending, (state) => {
-        state.notice = 'read';
-      })
       .addCase(chooseNavigator.fulfilled, (state, { meta }) => {
         state.navigatorApp = meta.arg;
+      })
+      // Also when the write fails, so that full storage does not keep the driver at the notice.
+      .addMatcher(markNoticeRead.settled, (state) => {
+        state.notice = 'read';
       })
       .addMatcher(isAnyOf(checkAccess.fulfilled, requestAccess.fulfilled), (state, { payload }) => {
         state.access = payload;
