@@ -1,10 +1,13 @@
 import type * as PdfJs from 'pdfjs-dist';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { PdfViewProps } from '@/services/device/device';
 
 // pdf.js is a native module with a worker of its own, so the browser loads it, not Metro.
 const BUILD = '/vendor/pdfjs-dist/legacy/build';
 const PAGE_SCALE = 2;
+// A click replaces the native view's pinch to zoom.
+const FITTED = { width: '100%', cursor: 'zoom-in' };
+const ZOOMED = { width: '250%', cursor: 'zoom-out' };
 
 async function drawPages(uri: string) {
   const pdfJs: typeof PdfJs = await import(/* @metro-ignore */ `${BUILD}/pdf.min.mjs`);
@@ -30,6 +33,7 @@ async function drawPages(uri: string) {
 
 export function PdfView({ uri, onError }: PdfViewProps) {
   const sheets = useRef<HTMLDivElement>(null);
+  const [isZoomed, setZoomed] = useState(false);
   const fail = useEffectEvent(onError);
 
   useEffect(() => {
@@ -43,5 +47,9 @@ export function PdfView({ uri, onError }: PdfViewProps) {
     };
   }, [uri]);
 
-  return <div ref={sheets} tabIndex={0} style={{ flex: '1 1 0', overflow: 'auto' }} />;
+  return (
+    <div tabIndex={0} style={{ flex: '1 1 0', overflow: 'auto' }}>
+      <div ref={sheets} onClick={() => setZoomed(!isZoomed)} style={isZoomed ? ZOOMED : FITTED} />
+    </div>
+  );
 }

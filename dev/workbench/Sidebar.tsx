@@ -19,7 +19,7 @@ export function Sidebar({ apiUrl, onSignIn }: Props) {
           <p className="text-rule">Development workbench</p>
         </div>
       </header>
-      <p className="text-rule">Choose a user to sign the phone in as.</p>
+      <p className="text-rule">Choose a user to sign in as.</p>
 
       {ADMINS.map((admin, index) => (
         <details

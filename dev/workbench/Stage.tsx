@@ -22,17 +22,17 @@ function framed(phones: Phone[], room: Size) {
     orientation === 'portrait' ? upright : turned(upright),
   );
   const width = sizes.reduce((sum, size) => sum + size.width + 1.5 * MARGIN, MARGIN);
-  return {
-    sizes,
-    scale: Math.min(1, room.width / width, room.height / (height + MARGIN)),
-    rotate: '0deg',
-  };
+  const scale = Math.min(1, room.width / width, room.height / (height + MARGIN));
+  return { sizes, transform: scale < 1 ? `scale(${scale})` : 'none' };
 }
 
 /** The page is the phone's screen, so a landscape app lies on its side, as on a real one. */
 function fullPage([phone]: Phone[], room: Size) {
   const isTurned = phone?.orientation === 'landscape' && room.height > room.width;
-  return { sizes: [isTurned ? turned(room) : room], scale: 1, rotate: isTurned ? '90deg' : '0deg' };
+  return {
+    sizes: [isTurned ? turned(room) : room],
+    transform: isTurned ? 'rotate(90deg)' : 'none',
+  };
 }
 
 export function Stage({ phones, marked }: { phones: Phone[]; marked?: Phone }) {
@@ -44,11 +44,11 @@ export function Stage({ phones, marked }: { phones: Phone[]; marked?: Phone }) {
     resizes.observe(stage);
     return () => resizes.disconnect();
   }, []);
-  const { sizes, ...transform } = (matchMedia(DESKTOP).matches ? framed : fullPage)(phones, room);
+  const { sizes, transform } = (matchMedia(DESKTOP).matches ? framed : fullPage)(phones, room);
 
   return (
     <main ref={measure} className="flex min-w-0 flex-1 items-center justify-center overflow-clip">
-      <div className="flex shrink-0 items-center gap-12" style={transform}>
+      <div className="flex shrink-0 items-center gap-12" style={{ transform }}>
         {phones.map(({ origin, launches, attach, switches }, index) => (
           <div
             key={origin}
