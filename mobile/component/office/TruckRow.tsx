@@ -44,8 +44,9 @@ export function TruckRow({ truck, onOpen }: { truck: LabelledTruck; onOpen: () =
       {truck.position && (
         <Text size="small" color="soft" className="pl-6">
           {t('office.map.coordinates', {
-            lat: truck.position.lat.toFixed(4),
-            lng: truck.position.lng.toFixed(4),
+            latitude: truck.position.lat.toFixed(4),
+            // Not `lng`, which i18next reads as the language.
+            longitude: truck.position.lng.toFixed(4),
             metres: truck.position.accuracyM.toFixed(0),
           })}
         </Text>
