@@ -6,6 +6,7 @@ import { useDevice } from '@/context/DeviceContext';
 import { selectOpenConsignments } from '@/store/consignmentsSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { requestAccess, selectAccess, selectHasFix } from '@/store/locationSlice';
+import { selectIsOffline } from '@/store/syncSlice';
 
 /** While a consignment is active, shows that positions are shared, or why they are not. */
 export function LocationBanner() {
@@ -15,6 +16,7 @@ export function LocationBanner() {
   const { links } = useDevice();
   const access = useAppSelector(selectAccess);
   const hasFix = useAppSelector(selectHasFix);
+  const isOffline = useAppSelector(selectIsOffline);
   const hasActiveConsignment = useAppSelector((state) =>
     selectOpenConsignments(state).some(({ status }) => isActive(status)),
   );
@@ -28,7 +30,7 @@ export function LocationBanner() {
   if (!hasActiveConsignment || !access) return null;
   if (access === 'granted') {
     return hasFix ? (
-      <Banner icon="location-dot" message={t('location.sharing')} />
+      <Banner icon="location-dot" message={t(isOffline ? 'location.queued' : 'location.sharing')} />
     ) : (
       <Banner icon="satellite-dish" message={t('location.searching')} />
     );

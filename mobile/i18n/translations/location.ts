@@ -33,6 +33,7 @@ export const location = defineTexts({
       },
     },
     sharing: 'Sharing your position with the office.',
+    queued: 'Saving your position to send later.',
     searching: 'Sharing is on. Waiting for GPS.',
     notShared: 'Positions are not shared.',
     access: {
@@ -74,6 +75,7 @@ export const location = defineTexts({
       },
     },
     sharing: 'La oficina recibe tu posición.',
+    queued: 'Tu posición se enviará más tarde.',
     searching: 'Ubicación activa. Esperando al GPS.',
     notShared: 'Tu posición no se comparte.',
     access: {

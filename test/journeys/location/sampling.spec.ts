@@ -106,6 +106,15 @@ test('sharing starts with loading and not before', async ({
   expect((await waitForPositions(consignment, 1))[0].lat).toBe(39.1511);
 });
 
+test('offline, the indicator says that positions are queued', async ({
+  phone,
+  openSeededConsignment,
+}) => {
+  await openSeededConsignment([startLoading]);
+  await phone.cutNetwork();
+  await expect(getText(phone, 'Saving your position to send later.')).toBeVisible();
+});
+
 test('two active consignments receive the same fix', async ({
   phone,
   company,
