@@ -50,6 +50,7 @@ function Detail({ consignment, driverId }: { consignment: Consignment; driverId:
       <StatusTimeline consignment={consignment} />
       <DetailNews consignment={consignment} isWithdrawn={isWithdrawn} />
       <SyncBanners />
+      {next && <LocationBanner />}
       {next && status === 'draft' && <DraftNotice consignment={consignment} />}
       {next && <SigningNotices consignment={consignment} />}
       {next && <ControlDocumentNotice consignment={consignment} />}
@@ -60,7 +61,6 @@ function Detail({ consignment, driverId }: { consignment: Consignment; driverId:
       ) : null}
       <FigureTiles consignment={consignment} />
       {next && status !== 'draft' && <Paperwork consignment={consignment} driverId={driverId} />}
-      {next && <LocationBanner />}
       <NoteSections consignment={consignment} />
     </Screen>
   );
