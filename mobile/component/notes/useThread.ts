@@ -4,7 +4,7 @@ import { selectUnsentNoteWrites } from '@/store/officeSelectors';
 import { useGetThreadQuery } from '@/store/officeSlice';
 import { selectUser } from '@/store/sessionSlice';
 
-/** A consignment's internal notes, with this user's queued writes applied. */
+/** A consignment's internal notes, newest first, with this user's queued writes applied. */
 export function useThread(consignmentId: string) {
   const query = useGetThreadQuery(consignmentId);
   const user = useAppSelector(selectUser);
@@ -19,7 +19,7 @@ export function useThread(consignmentId: string) {
   return {
     query,
     canWrite: user?.role === 'supervisor',
-    notes: notes.map((note) => ({
+    notes: [...notes].reverse().map((note) => ({
       ...note,
       isOwn: note.authorId === user?.id,
       isUnsent: unsentWrites.some(({ payload }) => payload.id === note.id),

@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Consignment } from '@arriero/core/consignment/consignment';
@@ -17,6 +19,7 @@ import { startLiveUpdates } from '@/store/officeThunks';
 import { useSearchConsignmentsInfiniteQuery } from '@/store/officeSlice';
 import { selectLogin, selectProfile } from '@/store/sessionSlice';
 import { dotted } from '@/utils/dotted';
+import { useToday } from '@/utils/useNow';
 import { Filters } from './Filters';
 import { OfficeBanners } from './OfficeBanners';
 import { QueryFallback } from './QueryFallback';
@@ -41,6 +44,7 @@ export function OfficeConsignments() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const format = useFormat();
+  const today = useToday();
   const company = useAppSelector(selectProfile)?.company;
   const login = useAppSelector(selectLogin);
   const [filter, setFilter] = useState<ConsignmentFilter>({});
@@ -51,6 +55,12 @@ export function OfficeConsignments() {
   useEffect(() => {
     if (login === 'active') return dispatch(startLiveUpdates());
   }, [dispatch, login]);
+
+  function formatHeading({ plannedDate }: Consignment) {
+    if (plannedDate === today) return dotted(t('office.filter.today'), format.day(plannedDate));
+    const isCurrentYear = isSameYear(parseISO(plannedDate), parseISO(today));
+    return isCurrentYear ? format.day(plannedDate) : format.date(plannedDate);
+  }
 
   function renderFooter() {
     if (!consignments) return <QueryFallback query={query} />;
@@ -89,7 +99,7 @@ export function OfficeConsignments() {
       <Filters filter={filter} onChange={setFilter} />
       <CardList
         consignments={consignments ?? []}
-        headingOf={({ plannedDate }) => format.day(plannedDate)}
+        headingOf={formatHeading}
         renderCard={(consignment) => <OfficeCard consignment={consignment} />}
         header={<OfficeBanners refreshFailed={query.isError} />}
         footer={renderFooter()}

@@ -27,7 +27,7 @@ export const office = defineTexts({
     tabs: { overview: 'Details', document: 'e-CMR', notes: 'Notes' },
     document: {
       verified: 'Unchanged since delivery.',
-      verifiedHint: 'Its SHA-256 matches: {{start}}…',
+      verifiedHint: 'SHA-256 matches: {{start}}…',
       mismatch: 'This is not the PDF that was signed',
       mismatchHint:
         'Its SHA-256 differs from the one recorded at delivery, so it is not shown. If it happens again, tell your administrator.',
