@@ -58,6 +58,15 @@ describe('after the server is restored from an older backup', () => {
     expect(api.company.files.has(expense.receiptFileId)).toBe(true);
   });
 
+  test('an expense edited since the restore keeps its last amount', async () => {
+    const { api, phone, restoreBackup } = await createBackedUpCompany();
+    const expense = await addExpense(phone);
+    restoreBackup();
+    await phone.finish(phone.services.work.saveExpense({ ...expense, amountCents: 100 }));
+    await phone.sync();
+    expect(api.company.expenses.get(expense.id)?.amountCents).toBe(100);
+  });
+
   test('the saved signature comes back', async () => {
     const { api, phone, driver, restoreBackup } = await createBackedUpCompany();
     const image = uniquePng();

@@ -15,7 +15,7 @@ import {
   SAVED_SIGNATURE,
 } from '@/services/database/outbox';
 import { confirm } from '@/services/database/unconfirmed';
-import { resendJournal } from './recovery';
+import { resendLastWrite } from './recovery';
 import { SERVER_WAS_BEHIND } from './serverCopies';
 
 // Expenses and the saved signature: records that only their driver writes, and always whole.
@@ -36,7 +36,7 @@ async function givesWay(tx: Transaction, recordId: string, value: object, newId:
   const unsent = (await listQueued(tx, recordId)).at(-1);
   if (!unsent) {
     // Lost in a restore, or replaced from another phone: the server knows which by the items' ids.
-    if (afterReset) await resendJournal(tx, recordId);
+    if (afterReset) await resendLastWrite(tx, recordId);
     return true;
   }
   // If only its reply was lost, a replay would change nothing and leave the two apart for good.

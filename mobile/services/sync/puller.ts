@@ -93,13 +93,17 @@ export class Puller implements Errands {
       ? this.holdForPage(cursor)
       : this.fetchPage(cursor, 0));
     if (!page) return;
-    this.hasMore = page.hasMore;
 
-    if (!page.reset && !isRecovering) return this.store(page, disputes);
-    await this.betweenPushes(async () => {
+    if (page.reset || isRecovering) {
+      await this.betweenPushes(async () => {
+        await this.store(page, disputes);
+        if (!page.hasMore) await finishRecovery(this.context);
+      });
+    } else {
       await this.store(page, disputes);
-      if (!page.hasMore) await finishRecovery(this.context);
-    });
+    }
+    // A dispute that this page opened takes one more page to settle.
+    this.hasMore = page.hasMore || (await database.read(listAnsweredDisputes)).length > 0;
   }
 
   /** `disputes` were answered before the page was asked for: any that it leaves open are lost. */

@@ -12,8 +12,9 @@ import {
 import type { Transaction } from '@/services/database/database';
 import { clearDirectory } from '@/services/database/directory';
 import { removeExpense } from '@/services/database/expenses';
+import { findFile } from '@/services/database/files';
 import { addToJournal, listJournal, setServerVersion } from '@/services/database/journal';
-import { dequeue, enqueue, listQueued } from '@/services/database/outbox';
+import { dequeue, enqueue, liftRefusals, listQueued } from '@/services/database/outbox';
 import { confirm, doubtEverything, nextUnconfirmed } from '@/services/database/unconfirmed';
 import { isRefusal } from '@/services/failure';
 import { stepContextOf, type SyncContext } from './context';
@@ -51,6 +52,14 @@ export async function resendJournal(tx: Transaction, recordId: string): Promise<
   );
 }
 
+/** For a record that is written whole. An earlier write, sent again, could undo the last one. */
+export async function resendLastWrite(tx: Transaction, recordId: string): Promise<void> {
+  const lastEntry = (await listJournal(tx, recordId)).at(-1);
+  const isStillQueued = (await listQueued(tx, recordId)).length > 0;
+  if (isStillQueued) await liftRefusals(tx, recordId);
+  else if (lastEntry) await requeue(tx, recordId, [lastEntry.item]);
+}
+
 /** Queues the steps that the server's copy lacks. Versions heard before the reset mean nothing. */
 export async function resendMissingSteps(tx: Transaction, copy: Consignment): Promise<void> {
   const journal = await listJournal(tx, copy.id);
@@ -83,9 +92,16 @@ async function resendConsignment(tx: Transaction, stored: StoredConsignment, new
   const steps = (await listJournal(tx, id)).map(({ item }) => item).filter(isStep);
   if (!isOpen(stored) && !steps.some(isSignedWork)) return;
 
+  // A draft that was never acknowledged was not lost, and its queue is still whole.
+  const [firstQueued] = await listQueued(tx, id);
+  if (firstQueued?.item.entity === 'consignment' && !firstQueued.refusal) return;
+
+  // A paper note's photo that this phone never downloaded must not hold back its signed work.
+  const scanFile = await findFile(tx, stored.shown.scanFileId ?? '');
+  const recovered = { ...stored.shown, scanFileId: scanFile?.id ?? null };
   const heldSince = stored.hold === 'held' ? stored.shown.custody.at(-1)?.since : undefined;
   // The opening carries the terms as they now stand, so it takes the place of the steps to them.
-  const opening = recoverySteps(stored.shown, newId, heldSince);
+  const opening = recoverySteps(recovered, newId, heldSince);
   for (const step of steps.filter(isPreparation)) await setServerVersion(tx, step.id, 0);
   for (const step of [...opening].reverse()) await addToJournal(tx, step, 'start');
   await requeue(tx, id, [...opening, ...steps.filter((step) => !isPreparation(step))]);
@@ -115,7 +131,7 @@ async function recoverRecord(context: SyncContext, id: string): Promise<void> {
     } else if (stored) {
       await resendConsignment(tx, stored, runtime.newId);
     } else if ((await listJournal(tx, id)).length > 0) {
-      await resendJournal(tx, id);
+      await resendLastWrite(tx, id);
     } else {
       // Written on another phone, which has the receipt and sends it again.
       await removeExpense(tx, id);
