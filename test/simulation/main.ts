@@ -14,6 +14,7 @@ const { values } = parseArgs({
     schedules: { type: 'string' },
     seed: { type: 'string' },
     processes: { type: 'string' },
+    'without-idempotency': { type: 'boolean' },
   },
 });
 const options = optionsSchema.safeParse(values);
@@ -23,11 +24,15 @@ if (!options.success) {
 }
 const { seed, processes, schedules = seed ? 1 : 10_000 } = options.data;
 
+// Ctrl-C ends the workers, and this process stays to drop the scratch database.
+process.on('SIGINT', () => {});
+
 const tally = new Map<string, number>();
 const startedAt = performance.now();
 let [ended, failed] = [0, 0];
 
-await simulate({ firstSeed: seed ?? 1, schedules, processes }, (outcome) => {
+const withoutIdempotency = values['without-idempotency'];
+await simulate({ firstSeed: seed ?? 1, schedules, processes, withoutIdempotency }, (outcome) => {
   for (const [event, detail] of outcome.trace) {
     if (schedules === 1) console.log(event.padEnd(28), detail);
     tally.set(event, (tally.get(event) ?? 0) + 1);

@@ -52,6 +52,8 @@ export class Network {
   /** Copies of requests that their phone has given up on, still on their way to the server. */
   private readonly stragglers: Packet[] = [];
   readonly serverErrors: string[] = [];
+  /** How many requests other than GET the server has handled. */
+  writeCount = 0;
 
   constructor(
     private readonly server: Http,
@@ -103,6 +105,10 @@ export class Network {
     return true;
   }
 
+  dropStragglers(): void {
+    this.stragglers.length = 0;
+  }
+
   private faultsFor(packet: Packet): Record<string, Fault> {
     const straggling =
       (fault: Fault): Fault =>
@@ -117,6 +123,7 @@ export class Network {
       'request repeated later': straggling((deliver) => deliver()),
       'request repeated at once': async (deliver) => (await Promise.all([deliver(), deliver()]))[0],
       '5xx answered': this.dice.pick([answer('internal'), answer('unavailable'), htmlPage(502)])!,
+      '408 or 429 answered': this.dice.pick([htmlPage(408), answer('throttled')])!,
       'portal answered': htmlPage(this.dice.pick([200, 302, 403])!),
     };
   }
@@ -125,6 +132,7 @@ export class Network {
   private async serve({ label, request }: Packet): Promise<HttpReply> {
     const query = request.query && { ...request.query, wait: 0 };
     const reply = await this.server({ ...request, query });
+    if (request.method !== 'GET') this.writeCount++;
     if (reply.status >= 500) this.serverErrors.push(`${label}: ${reply.status}`);
     return reply;
   }

@@ -1,101 +1,16 @@
 import assert from 'node:assert/strict';
-import type { Role } from '@arriero/core/accounts/account';
-import type { Consignment } from '@arriero/core/consignment/consignment';
-import { failureOf } from '@/services/failure';
-import { sampleGoodsLine } from '../samples/consignments';
+import { createBaseEvents, createConsignment, OPTIONAL_EVENTS, RESTORE_EVENTS } from './events';
 import { checkInvariants } from './invariants';
-import { OTHER_USER_EVENTS, takeNextStep } from './userEvents';
 import type { SimulatedPhone, World } from './world';
 
 const EVENTS_PER_SCHEDULE = 110;
-const MOVES_TO_CALM_DOWN = 2000;
-const DAY_MS = 86_400_000;
+const MAX_DRAIN_MOVES = 2000;
+const MAX_SYNC_ROUNDS = 10;
+const RESTORE_PROBABILITY = 0.15;
 
-type Happening = (world: World) => Promise<unknown>;
-
-const onPhone =
-  (act: (world: World, phone: SimulatedPhone) => unknown, role?: Role): Happening =>
-  async (world) => {
-    const phone = world.dice.pick(
-      world.phones.filter(({ user }) => user.role === (role ?? user.role)),
-    );
-    if (!phone) return;
-    if (phone.isAlive) return phone.finish(Promise.resolve(act(world, phone)));
-    world.note('app launched after a kill', phone.name);
-    await phone.launch();
-  };
-
-const mishap = (event: string, strike: (phone: SimulatedPhone, world: World) => unknown) =>
-  onPhone((world, phone) => {
-    world.note(event, phone.name);
-    return strike(phone, world);
-  });
-
-/** What the rules rightly answer an admin who acts too late, or on a draft that is not sent yet. */
-const FAIR_REFUSALS = ['wrong_status', 'already_signed', 'not_found'];
-
-const inOffice =
-  (event: string, decide: (world: World, id: string) => Promise<Consignment>): Happening =>
-  async (world) => {
-    const id = world.dice.pick([...world.officeIds, ...world.scannedIds])!;
-    try {
-      world.observe('the office', await decide(world, id));
-      world.note(event, id);
-    } catch (error) {
-      if (!FAIR_REFUSALS.includes(failureOf(error).code)) throw error;
-    }
-  };
-
-const MAY_HAPPEN: { weight: number; happen: Happening }[] = [
-  ...OTHER_USER_EVENTS.map(({ weight, role, act }) => ({ weight, happen: onPhone(act, role) })),
-  {
-    weight: 3,
-    happen: inOffice('office edits', ({ panel, dice }, id) =>
-      panel.edit(id, {
-        goodsLines: [sampleGoodsLine({ packages: dice.below(99) })],
-        trailerPlate: `R ${dice.below(3)}`,
-      }),
-    ),
-  },
-  {
-    weight: 2,
-    happen: inOffice('office amends', ({ panel, dice }, id) =>
-      panel.amend(id, { unloadPlace: { address: `${dice.below(99)} quai du Port` } as any }),
-    ),
-  },
-  {
-    weight: 3,
-    happen: inOffice('office reassigns', ({ panel, dice, drivers }, id) =>
-      panel.assign(id, dice.pick(drivers)!.id),
-    ),
-  },
-  { weight: 1, happen: inOffice('office cancels', ({ panel }, id) => panel.cancel(id)) },
-  { weight: 2, happen: ({ network }) => network.landStraggler() },
-  {
-    weight: 3,
-    happen: mishap('kill planned', (phone, { dice }) => (phone.operationsToLive = dice.below(60))),
-  },
-  {
-    weight: 2,
-    happen: mishap('coverage flips', (phone) => (phone.hasCoverage = !phone.hasCoverage)),
-  },
-  {
-    weight: 1,
-    happen: mishap('clock skewed', ({ clock }, { dice }) => {
-      clock.skewMs = dice.below(4 * DAY_MS) - 2 * DAY_MS;
-    }),
-  },
-  {
-    weight: 1,
-    happen: mishap('token expired', ({ services: { login } }) =>
-      login.adopt({ ...login.session, accessToken: 'expired' }),
-    ),
-  },
-];
-
-async function drain({ network, phones }: World): Promise<void> {
-  for (let moves = 0; !network.isQuiet; moves++) {
-    assert(moves < MOVES_TO_CALM_DOWN, 'The phones never stop talking');
+async function drainNetwork({ network, phones }: World): Promise<void> {
+  for (let moveCount = 0; !network.isQuiet; moveCount++) {
+    assert(moveCount < MAX_DRAIN_MOVES, `The network is still busy after ${moveCount} moves`);
     await network.move(0);
     await phones[0]!.idle();
   }
@@ -103,12 +18,13 @@ async function drain({ network, phones }: World): Promise<void> {
 
 async function syncEachPhone(world: World, phones: SimulatedPhone[]): Promise<void> {
   for (const phone of phones) await (phone.isAlive ? phone.reconnect() : phone.launch());
-  await drain(world);
+  await drainNetwork(world);
 }
 
-async function calmDown(world: World): Promise<void> {
+/** Ends all faults, then syncs every phone until a round in which none of them writes. */
+async function syncUntilStable(world: World): Promise<void> {
   const { phones, network } = world;
-  world.note('calm returns');
+  world.note('faults end');
   for (const phone of phones) {
     Object.assign(phone, { hasCoverage: true, isForeground: false, operationsToLive: Infinity });
   }
@@ -118,31 +34,36 @@ async function calmDown(world: World): Promise<void> {
   );
   // The worst moment for a stale request is after all the work that it could undo.
   while (await network.landStraggler());
-  await syncEachPhone(world, phones);
+
+  for (let round = 0; round < MAX_SYNC_ROUNDS; round++) {
+    const writeCountBefore = network.writeCount;
+    await syncEachPhone(world, phones);
+    if (network.writeCount === writeCountBefore) return;
+  }
+  assert.fail(`Phones are still writing after ${MAX_SYNC_ROUNDS} sync rounds`);
 }
 
-/** One seeded story of a working day with faults, then calm, then the check. Throws if it fails. */
+/** Runs one seeded sequence of work and faults, then checks the invariants. Throws if one fails. */
 export async function runSchedule(world: World): Promise<void> {
   const { dice } = world;
-  await world.populate();
-  for (const { id: driverId } of world.drivers.slice(0, dice.chance(0.25) ? 2 : 1)) {
-    world.officeIds.push((await world.panel.create({ id: dice.uuid(), driverId })).id);
+  const hasRestores = dice.chance(RESTORE_PROBABILITY);
+  // Phones keep no sent notes, so a restore loses them by design.
+  await world.populate({ hasSupervisor: !hasRestores && dice.chance(0.35) });
+  for (const driver of world.drivers.slice(0, dice.chance(0.25) ? 2 : 1)) {
+    await createConsignment(world, driver.id);
   }
+  if (hasRestores) await world.database.createBackup();
   await syncEachPhone(world, world.phones);
   for (const phone of world.phones) phone.isForeground = dice.chance(0.3);
 
-  // Each schedule leaves some kinds of event out, so that the others meet more often.
-  const faultRate = dice.pick([0.1, 0.3, 0.6])!;
   const events = [
-    ...MAY_HAPPEN.filter(() => dice.chance(0.5)),
-    { weight: 18, happen: onPhone(takeNextStep, 'driver') },
-    { weight: 50, happen: () => world.network.move(faultRate) },
-    { weight: 5, happen: mishap('sync prompted', (phone) => phone.prompt()) },
-    { weight: 4, happen: mishap('time passes', (phone) => phone.wait(dice.below(40_000))) },
+    ...createBaseEvents(dice.pick([0.1, 0.3, 0.6])!),
+    ...OPTIONAL_EVENTS.filter(() => dice.chance(0.5)),
+    ...(hasRestores ? RESTORE_EVENTS : []),
   ];
-  for (let event = 0; event < EVENTS_PER_SCHEDULE; event++) {
-    await dice.weighted(events).happen(world);
+  for (let index = 0; index < EVENTS_PER_SCHEDULE; index++) {
+    await dice.weighted(events).run(world);
   }
-  await calmDown(world);
+  await syncUntilStable(world);
   await checkInvariants(world);
 }

@@ -1,7 +1,9 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
+import { migrate } from '@arriero/server/database/migrate';
 import { createScratchDatabase } from '../support/database';
 import { serverEnvironment } from '../support/server';
 
@@ -15,6 +17,8 @@ interface Plan {
   firstSeed: number;
   schedules: number;
   processes?: number;
+  /** Breaks the server on purpose, to show that the invariants detect it. */
+  withoutIdempotency?: boolean;
 }
 
 const MOST_PROCESSES = 8;
@@ -29,6 +33,7 @@ export async function simulate(plan: Plan, onOutcome: (outcome: Outcome) => void
   } = plan;
   const seeds = Array.from({ length: schedules }, (_, index) => firstSeed + index).values();
   const database = await createScratchDatabase();
+  const runSqlFile = async (name: string) => database.query(await readFile(pathOf(name), 'utf8'));
 
   async function work(): Promise<void> {
     const settings = await serverEnvironment(database.url, { DATABASE_POOL_SIZE: '2' });
@@ -54,6 +59,9 @@ export async function simulate(plan: Plan, onOutcome: (outcome: Outcome) => void
   try {
     // No schedule cuts PostgreSQL's power, so waiting for its disk would prove nothing.
     await database.query(`alter database ${database.name} set synchronous_commit = off`);
+    await migrate(database.url);
+    await runSqlFile('companyBackup.sql');
+    if (plan.withoutIdempotency) await runSqlFile('removeIdempotency.sql');
     await Promise.all(Array.from({ length: Math.min(processes, schedules) }, work));
   } finally {
     await database.drop();

@@ -1,5 +1,6 @@
 import type { Consignment } from '@arriero/core/consignment/consignment';
 import { isActive } from '@arriero/core/consignment/status';
+import { reflectsStep } from '@arriero/core/sync/applyStep';
 import type { Step } from '@arriero/core/sync/items';
 import { listExpenses } from '@/services/database/expenses';
 import { stampOf } from '@/services/runtime';
@@ -13,7 +14,7 @@ import type { SimulatedPhone, World } from './world';
 type UserEvent = (world: World, phone: SimulatedPhone) => Promise<unknown>;
 
 async function record(world: World, phone: SimulatedPhone, step: Step) {
-  world.note(`${step.entity} step`, `${phone.name} ${step.payload.consignmentId}`);
+  world.note(`${step.entity} step`, `${phone.name} ${step.payload.consignmentId} ${step.id}`);
   const entry = { step, confirmed: false };
   world.ledger.steps.push(entry);
   await phone.services.work.recordSteps([step]);
@@ -36,7 +37,10 @@ const onConsignment =
   (fits: (shown: Consignment) => boolean, deedFor: (world: World) => driving.Deed): UserEvent =>
   async (world, phone) => {
     const shown = world.dice.pick(phone.select(selectOpenConsignments).filter(fits));
-    if (shown) await record(world, phone, await deedFor(world)(phone.services, shown));
+    if (!shown) return;
+    const step = await deedFor(world)(phone.services, shown);
+    // Such as a second arrival at one stop, which the app does not offer.
+    if (!reflectsStep(shown, step)) await record(world, phone, step);
   };
 
 const isUnderWay = ({ status }: Consignment) => isActive(status);
@@ -93,6 +97,16 @@ const workOnNote: UserEvent = async (world, phone) => {
   if (op !== 'delete') notes.push(note);
 };
 
+const recordPosition: UserEvent = async ({ dice, note }, phone) => {
+  const consignment = dice.pick(phone.select(selectOpenConsignments).filter(isUnderWay));
+  if (!consignment) return;
+  note('position recorded', phone.name);
+  const { id, at: recordedAt } = stampOf(phone.services.runtime);
+  await phone.services.work.queuePositions([
+    { id, consignmentId: consignment.id, lat: 39.9, lng: 0, accuracyM: 8, recordedAt },
+  ]);
+};
+
 export const takeNextStep = onConsignment(
   () => true,
   () => driving.takeNextStep,
@@ -102,6 +116,7 @@ export const OTHER_USER_EVENTS = [
   { weight: 2, role: 'driver', act: onConsignment(isUnderWay, () => driving.reserve) },
   { weight: 2, role: 'driver', act: onConsignment(isUnderWay, () => driving.arrive) },
   { weight: 2, role: 'driver', act: onConsignment(isUnderWay, () => signAgain) },
+  { weight: 2, role: 'driver', act: recordPosition },
   { weight: 8, role: 'driver', act: workOnDraft },
   { weight: 6, role: 'driver', act: workOnExpense },
   { weight: 4, role: 'driver', act: changeSavedSignature },

@@ -1,6 +1,7 @@
 import { buildApp } from '@arriero/server/app';
 import { readConfig } from '@arriero/server/config';
 import { openDatabase } from '@arriero/server/database/database';
+import { createPool } from '@arriero/server/database/pool';
 import { runSchedule } from './schedule';
 import type { Outcome } from './simulate';
 import { World } from './world';
@@ -10,9 +11,10 @@ import { World } from './world';
 const config = readConfig(process.env);
 const app = buildApp(config, await openDatabase(config));
 await app.ready();
+const superuserPool = createPool({ connectionString: config.databaseUrl, max: 1 });
 
 process.on('message', async (seed: number) => {
-  const world = new World(app, seed);
+  const world = new World(app, superuserPool, seed);
   const error = await runSchedule(world).then(
     () => null,
     (thrown) => thrown.stack ?? JSON.stringify(thrown),

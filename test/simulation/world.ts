@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
+import type pg from 'pg';
 import type { Role, Session, User } from '@arriero/core/accounts/account';
 import type { Consignment, Status } from '@arriero/core/consignment/consignment';
 import { hasReached } from '@arriero/core/consignment/status';
@@ -7,6 +8,7 @@ import { renewSession, startSession } from '@arriero/server/accounts/sessions';
 import { callerWith, panelOf } from '../phone/haulier';
 import { TestPhone } from '../phone/phone';
 import { sampleTerms } from '../samples/consignments';
+import { DatabaseFaults } from './databaseFaults';
 import { Dice } from './dice';
 import { Ledger } from './ledger';
 import { httpInto, Network } from './network';
@@ -43,13 +45,14 @@ export class SimulatedPhone extends TestPhone {
 export class World {
   readonly dice: Dice;
   readonly network: Network;
+  readonly database: DatabaseFaults;
   readonly companyId: string;
   readonly ledger = new Ledger();
   readonly trace: [event: string, detail: string][] = [];
   readonly regressions: string[] = [];
   readonly phones: SimulatedPhone[] = [];
   readonly drivers: User[] = [];
-  /** Those that the office made, which the server is sure to have. */
+  /** Ids of the consignments that the office created. */
   readonly officeIds: string[] = [];
   readonly scannedIds: string[] = [];
   readonly notes: { id: string; consignmentId: string }[] = [];
@@ -58,11 +61,14 @@ export class World {
 
   constructor(
     readonly app: FastifyInstance,
+    superuserPool: pg.Pool,
     seed: number,
   ) {
     this.dice = new Dice(seed);
     this.companyId = this.dice.uuid();
-    this.network = new Network(httpInto(app), this.dice, this.note);
+    this.database = new DatabaseFaults(superuserPool, this.companyId);
+    const server = this.database.withEpochInCursors(httpInto(app));
+    this.network = new Network(server, this.dice, this.note);
   }
 
   readonly note = (event: string, detail = '') => void this.trace.push([event, detail]);
@@ -75,15 +81,15 @@ export class World {
     this.statusSeen.set(observer + id, status);
   }
 
-  /** Two drivers, sometimes a second phone for one of them, and sometimes a supervisor. */
-  async populate(): Promise<void> {
+  /** Two drivers, and sometimes a second phone for one of them. */
+  async populate({ hasSupervisor }: { hasSupervisor: boolean }): Promise<void> {
     const { dice } = this;
     const people: Record<string, [userName: string, Role]> = {
       panel: ['Marta', 'admin'],
       ana: ['Ana', 'driver'],
       ivan: ['Ivan', 'driver'],
       ...(dice.chance(0.2) && { anaSpare: ['Ana', 'driver'] }),
-      ...(dice.chance(0.2) && { carmen: ['Carmen', 'supervisor'] }),
+      ...(hasSupervisor && { carmen: ['Carmen', 'supervisor'] }),
     };
     for (const [name, refreshToken] of await this.foundCompany(people)) {
       const session = await renewSession(this.app, refreshToken);
