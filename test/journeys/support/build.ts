@@ -32,9 +32,5 @@ export const buildApp = () =>
   );
 
 export default async function buildAll() {
-  await Promise.all([
-    buildApp(),
-    existsSync(join(ROOT, 'panel/index.html')) &&
-      build(join(ROOT, 'panel/dist'), ['panel/**'], spawnPanelBuild),
-  ]);
+  await Promise.all([buildApp(), build(join(ROOT, 'panel/dist'), ['panel/**'], spawnPanelBuild)]);
 }
