@@ -10,7 +10,7 @@ create table consignment (
   source text not null check (source in ('panel', 'scan')),
   status text not null
     check (status in ('draft', 'assigned', 'loading', 'in_transit', 'delivered', 'cancelled')),
-  terms jsonb not null,
+  terms jsonb compression lz4 not null,
   planned_date date not null,
   timeline jsonb not null,
   cancel_reason text,
@@ -95,7 +95,7 @@ create table audit_event (
   action text not null,
   at instant not null,
   received_at instant not null,
-  payload jsonb not null,
+  payload jsonb compression lz4 not null,
   payload_hash digest not null,
   previous_hash digest,
   hash digest not null,

@@ -1,12 +1,9 @@
 import { LIMITS } from '@arriero/core/limits';
-import { invalidInput, Refusal } from '@arriero/core/refusal';
+import { Refusal } from '@arriero/core/refusal';
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
-import { serializerCompiler } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
 import { AccessTokens } from './accounts/accessTokens';
 import { accountAdminRoutes } from './accounts/adminRoutes';
 import { authRoutes } from './accounts/authRoutes';
@@ -26,6 +23,8 @@ import { closeConnectionsOnShutdown } from './http/draining';
 import { sendError } from './http/errors';
 import { loggerOptions, logRequest } from './http/logging';
 import { openApiOptions } from './http/openApi';
+import { compileSerializer, compileValidator } from './http/schemaCompilers';
+import { setSecurityHeaders } from './http/securityHeaders';
 import { serviceRoutes } from './http/serviceRoutes';
 import { importRoutes } from './imports/routes';
 import { noteRoutes } from './notes/routes';
@@ -61,14 +60,6 @@ const FEATURES = [
   panelRoutes,
 ];
 
-// The panel downloads files with its token and shows them from blob: addresses.
-const CONTENT_POLICY = {
-  imgSrc: ["'self'", 'data:', 'blob:'],
-  frameSrc: ['blob:'],
-  objectSrc: ['blob:'],
-  upgradeInsecureRequests: null,
-};
-
 export function buildApp(config: Config, database: Database): FastifyInstance {
   const app = Fastify({
     logger: loggerOptions(config.logLevel),
@@ -86,19 +77,16 @@ export function buildApp(config: Config, database: Database): FastifyInstance {
   app.decorate('database', database);
   app.decorate('accessTokens', new AccessTokens(config.authSecret));
 
-  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
-    const { data, error } = schema.safeParse(input);
-    return error ? { error: invalidInput(error) } : { value: data };
-  });
-  app.setSerializerCompiler(serializerCompiler);
+  app.setValidatorCompiler(compileValidator);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found', 'No such route');
   });
+  app.addHook('onSend', setSecurityHeaders);
   app.addHook('onResponse', logRequest);
   closeConnectionsOnShutdown(app);
 
-  app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY } });
   app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   app.register(multipart);
   app.register(swagger, openApiOptions);

@@ -31,7 +31,11 @@ export async function authenticate({ server, headers }: FastifyRequest): Promise
   const key = token && (await server.accessTokens.read(token));
   if (!key) throw new Refusal('unauthenticated', 'The access token is missing, wrong or expired');
   const { companyId, sessionId } = key;
-  const user = await server.database.call<User | null>('user_of_session', companyId, sessionId);
+  const user = await server.database.callBatched<User | null>(
+    'read_session_users',
+    companyId,
+    sessionId,
+  );
   if (!user || user.disabled) throw loginEnded();
   return { id: sessionId, user };
 }

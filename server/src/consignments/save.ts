@@ -12,7 +12,8 @@ export async function saveConsignments(
   outcomes: Outcome[],
 ): Promise<void> {
   const { writes, audiences } = prepareWrites(outcomes, userId);
-  await sql`select save_consignments(${scope.companyId}, ${writes})`.execute(scope.db);
+  const writeArray = sql`array(select jsonb_array_elements(${JSON.stringify(writes)}))`;
+  await sql`select save_consignments(${scope.companyId}, ${writeArray})`.execute(scope.db);
   for (const audience of audiences) scope.audiences.add(audience);
 }
 

@@ -55,9 +55,16 @@ async function matchByKey(scope: CompanyScope, query: SearchQuery, key: string):
       (select month_of(min(planned_date))::timestamp from consignment where ${range}),
       '-1 month'
     ) with ordinality as months (start, age), lateral (
+      -- Skips the days with no row that passes the filters: all past months, for "in transit".
+      select min(planned_date) as first_date, max(planned_date) as last_date
+      from ${filtered(scope, query)} candidates
+      where planned_date >= months.start::date
+        and planned_date < (months.start + '1 month')::date
+    ) bounds, lateral (
       select passed.* from (
         select distinct planned_date, ordinal from search_key
         where ${range} and month = months.start::date and starts_with(key, ${key})
+          and planned_date between bounds.first_date and bounds.last_date
         order by planned_date desc, ordinal desc
       ) hit, lateral ${hitIfItPasses} passed
       order by hit.planned_date desc, hit.ordinal desc limit ${query.limit}

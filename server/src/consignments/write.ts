@@ -105,5 +105,5 @@ export function prepareWrites(outcomes: Outcome[], userId: string | null) {
     .sort((left, right) => (left.consignment.id < right.consignment.id ? -1 : 1))
     .map((outcome) => toWrite(outcome, userId));
   const audiences = writes.flatMap(({ changes }) => changes.map(({ audience }) => audience));
-  return { writes: JSON.stringify(writes), audiences };
+  return { writes, audiences };
 }

@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect, sql, type Transaction } from 
 import type pg from 'pg';
 import type { Config } from '../config';
 import { Wakeups } from '../feed/wakeups';
+import { createBatcher, type Batcher } from './batching';
 import { migrate } from './migrate';
 import { createPool } from './pool';
 import type { DB } from './tables';
@@ -18,6 +19,8 @@ export interface CompanyScope {
 export class Database {
   /** Outside any company: it can list companies, and sees none of their rows. */
   readonly unscoped: Kysely<DB>;
+  /** By SQL function and company. */
+  private readonly batchers = new Map<string, Batcher>();
 
   constructor(
     private readonly pool: pg.Pool,
@@ -57,6 +60,23 @@ export class Database {
     const text = `select ${name}(${values.map((_, index) => `$${index + 1}`).join()}) as result`;
     const { rows } = await this.pool.query({ name, text, values });
     return rows[0].result;
+  }
+
+  /**
+   * Like `call`, but concurrent calls for one company share a transaction. The SQL function takes
+   * a JSON array of inputs, and returns a JSON array of their outputs or null if it has none.
+   */
+  callBatched<Output>(name: string, companyId: string, input: unknown): Promise<Output> {
+    const key = `${name} ${companyId}`;
+    let batcher = this.batchers.get(key);
+    if (!batcher) {
+      batcher = createBatcher(async (inputs) => {
+        const outputs = await this.call<unknown[] | null>(name, companyId, JSON.stringify(inputs));
+        return outputs ?? inputs.map(() => null);
+      });
+      this.batchers.set(key, batcher);
+    }
+    return batcher.load(input) as Promise<Output>;
   }
 
   async close(): Promise<void> {

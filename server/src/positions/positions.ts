@@ -21,15 +21,13 @@ export function keepPositions(
 ): Promise<number> {
   const received = new Date();
   const clockError = sentAt ? received.getTime() - Date.parse(sentAt) : 0;
-  return database.call(
-    'keep_positions',
-    driver.companyId,
-    driver.id,
-    JSON.stringify(positions),
+  return database.callBatched('keep_position_batches', driver.companyId, {
+    driverId: driver.id,
+    positions,
     received,
-    interval(Math.abs(clockError) > LEEWAY_MS ? clockError : 0),
-    interval(LEEWAY_MS),
-  );
+    clockError: interval(Math.abs(clockError) > LEEWAY_MS ? clockError : 0),
+    leeway: interval(LEEWAY_MS),
+  });
 }
 
 /** Reads one position for each truck, however long the history is. */

@@ -8,11 +8,12 @@ import type { Routes } from '../http/routes';
 import { receivePersonalItem } from './personalItems';
 import { receiveSteps } from './steps';
 
+const itemSchema = z.compile(syncItemSchema, { strict: true });
 const namedSchema = z.object({ id: z.string() });
 
 /** One result for each item, in the items' order. */
 async function receive(database: Database, driver: User, inputs: unknown[]): Promise<PushResult[]> {
-  const parsed = inputs.map((input) => syncItemSchema.safeParse(input));
+  const parsed = inputs.map((input) => itemSchema.safeParse(input));
   const steps = parsed.flatMap(({ data }) => (data && isStep(data) ? data : []));
   const stepResults = steps.length > 0 ? await receiveSteps(database, driver, steps) : [];
 

@@ -13,13 +13,16 @@ interface StateRecord {
 
 /** What the server holds of everything that these items name. */
 export async function readSyncState(database: Database, driver: User, items: SyncItem[]) {
-  const { receipts, consignments, files } = await database.call<StateRecord>(
-    'read_sync_state',
+  const request = {
+    driverId: driver.id,
+    itemIds: items.map(({ id }) => id),
+    consignmentIds: items.filter(isStep).map(({ payload }) => payload.consignmentId),
+    fileIds: items.flatMap(filesOfItem),
+  };
+  const { receipts, consignments, files } = await database.callBatched<StateRecord>(
+    'read_sync_states',
     driver.companyId,
-    driver.id,
-    items.map(({ id }) => id),
-    items.filter(isStep).map(({ payload }) => payload.consignmentId),
-    items.flatMap(filesOfItem),
+    request,
   );
   return {
     receipts: new Map(receipts.map((result) => [result.id, result])),

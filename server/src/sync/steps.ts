@@ -26,8 +26,8 @@ async function judgeAndSave(
   const results = steps.map((step) => judgement.answer(step));
   if (judgement.receipts.size > 0) {
     const { writes, audiences } = prepareWrites([...judgement.outcomes.values()], id);
-    const receipts = JSON.stringify([...judgement.receipts.values()]);
-    await database.call('save_steps', companyId, id, writes, receipts);
+    const request = { driverId: id, writes, results: [...judgement.receipts.values()] };
+    await database.callBatched('save_steps', companyId, request);
     database.wakeups.announce(companyId, audiences);
   }
   return results;
