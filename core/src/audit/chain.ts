@@ -9,10 +9,10 @@ export interface ChainHead {
 
 export const EMPTY_CHAIN: ChainHead = { sequence: 0, hash: null };
 
-function hashEvent(event: Omit<AuditEvent, 'hash'>): string {
+function hashEvent(event: Omit<AuditEvent, 'hash'>, computeHash = hashContent): string {
   const { id, consignmentId, sequence, userId, action, at, receivedAt, payloadHash, previousHash } =
     event;
-  return hashContent({
+  return computeHash({
     id,
     consignmentId,
     sequence,
@@ -25,18 +25,22 @@ function hashEvent(event: Omit<AuditEvent, 'hash'>): string {
   });
 }
 
-/** The event that follows `head`. It is itself the chain's next head. */
+/**
+ * The event that follows `head`. It is itself the chain's next head.
+ * `computeHash` must return what `hashContent` does; the server passes a native version.
+ */
 export function chainEvent(
   head: ChainHead,
   entry: AuditEntry & Pick<AuditEvent, 'id' | 'consignmentId' | 'userId' | 'receivedAt'>,
+  computeHash = hashContent,
 ): AuditEvent {
   const event = {
     ...entry,
     sequence: head.sequence + 1,
-    payloadHash: hashContent(entry.payload),
+    payloadHash: computeHash(entry.payload),
     previousHash: head.hash,
   };
-  return { ...event, hash: hashEvent(event) };
+  return { ...event, hash: hashEvent(event, computeHash) };
 }
 
 export interface ChainBreak {

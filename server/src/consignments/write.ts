@@ -8,6 +8,7 @@ import { hasEnded } from '@arriero/core/consignment/status';
 import { termsOf } from '@arriero/core/consignment/terms';
 import { LIMITS } from '@arriero/core/limits';
 import { addDays } from 'date-fns/addDays';
+import { hashContentNatively } from '../digest';
 import { OFFICE, type FeedChange } from '../feed/changes';
 import type { StoredConsignment } from './load';
 import { searchKeysOf } from './searchKeys';
@@ -28,7 +29,8 @@ function chain({ before, consignment, events }: Outcome, userId: string | null):
   const arrival = { consignmentId: consignment.id, userId, receivedAt: new Date().toISOString() };
   let head = before?.head ?? EMPTY_CHAIN;
   return events.map(
-    (entry) => (head = chainEvent(head, { id: randomUUID(), ...entry, ...arrival })),
+    (entry) =>
+      (head = chainEvent(head, { id: randomUUID(), ...entry, ...arrival }, hashContentNatively)),
   );
 }
 
