@@ -43,6 +43,13 @@ test('in the background, an idle phone makes no request', async () => {
   expect(phone.requests).toEqual([]);
 });
 
+test('an office phone pulls its profile once a launch', async () => {
+  const { phoneOf } = await haulierOnFake();
+  const phone = await phoneOf('office');
+  await phone.prompt();
+  expect(phone.requests.filter(isPull)).toHaveLength(1);
+});
+
 test('a pull does not overwrite unsent work', async () => {
   const { api, phone, panel, id } = await driverWithJob();
   api.fail(timeout, isPush);

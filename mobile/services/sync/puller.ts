@@ -19,6 +19,7 @@ export class Puller implements Errands {
   private interruption = new AbortController();
   private hasMore = false;
   private lastFailed = false;
+  private hasPulledProfile = false;
 
   constructor(
     private readonly context: SyncContext,
@@ -80,8 +81,11 @@ export class Puller implements Errands {
 
   /** Office lists are paged by the server, so those phones keep only the profile. */
   private async pullProfile(): Promise<void> {
+    // Once a launch, since it comes with a whole page of consignments.
+    if (this.hasPulledProfile) return;
     const { profile } = await this.fetchPage('', 0);
     if (profile) await this.context.database.write((tx) => writeProfile(tx, profile));
+    this.hasPulledProfile = true;
   }
 
   private async pullPage(mayHold: boolean): Promise<void> {
