@@ -82,6 +82,16 @@ describe.each([
     await setDisabled(false);
   });
 
+  test('ends the logins of a user who is enabled again', async () => {
+    const { user, refreshToken, send } = await caller(company.http, company.office.login);
+    for (const disabled of [true, false]) {
+      await company.admin.send('PUT', `/admin/users/${user.id}`, { disabled });
+    }
+    await expect(send('POST', '/auth/refresh', { refreshToken })).rejects.toMatchObject(
+      refusedAs('unauthenticated'),
+    );
+  });
+
   test('pulls everything first, and then only what changed', async () => {
     const full = await pull('');
     expect(full).toMatchObject({ reset: false, profile: { user: { id: company.driver.user.id } } });

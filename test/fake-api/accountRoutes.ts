@@ -16,6 +16,12 @@ function renew(company: FakeCompany, refreshToken: string): Session {
   return { accessToken, refreshToken, user };
 }
 
+function endLogins(company: FakeCompany, userId: string): void {
+  for (const [refreshToken, ownerId] of company.logins) {
+    if (ownerId === userId) company.logins.delete(refreshToken);
+  }
+}
+
 export const accountRoutes: Routes = {
   'POST /auth/login': [
     'public',
@@ -47,6 +53,7 @@ export const accountRoutes: Routes = {
     ['admin'],
     ({ company, params, body }) => {
       const { user } = found(company.accounts.get(params.id!));
+      if (user.disabled && body.disabled === false) endLogins(company, user.id);
       Object.assign(user, body);
       company.announce(user.id);
       return user;
@@ -56,9 +63,7 @@ export const accountRoutes: Routes = {
     ['admin'],
     ({ company, params, body }) => {
       found(company.accounts.get(params.id!)).password = body.password;
-      for (const [token, userId] of company.logins) {
-        if (userId === params.id) company.logins.delete(token);
-      }
+      endLogins(company, params.id!);
     },
   ],
 };

@@ -130,10 +130,10 @@ describe('a disabled driver', () => {
     expect(phone.pending).toMatchObject([{ refusal: null }]);
   });
 
-  test('sends the outbox once enabled again', async () => {
-    const { phone, setDisabled } = await createDisabledDriver();
+  test('sends the outbox once enabled and given the password', async () => {
+    const { phone, driver, setDisabled } = await createDisabledDriver();
     await setDisabled(false);
-    await phone.wait(600_000);
+    await phone.run(resumeLogin(driver.login.password));
     expect(phone.select(selectLogin)).toBe('active');
     expect(phone.pending).toEqual([]);
   });
