@@ -24,7 +24,19 @@ export const decisionRequestSchema = z.object({
 
 export const editRequestSchema = officeTermsSchema.extend(decisionRequestSchema.shape);
 
-export const assignRequestSchema = decisionRequestSchema.extend({ driverId: id });
+export const vehicleTermsSchema = termsSchema.pick({
+  vehicleId: true,
+  plate: true,
+  trailerPlate: true,
+});
+export type VehicleTerms = z.infer<typeof vehicleTermsSchema>;
+
+/** Without `vehicle`, the consignment keeps its vehicle and trailer. */
+export const assignRequestSchema = decisionRequestSchema.extend({
+  driverId: id,
+  vehicle: vehicleTermsSchema.extend({ plate: plate.min(1) }).optional(),
+});
+export type AssignRequest = z.infer<typeof assignRequestSchema>;
 
 /** Whatever is left out stays as it is. */
 export const amendRequestSchema = decisionRequestSchema.extend({

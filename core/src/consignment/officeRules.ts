@@ -4,6 +4,7 @@ import { Refusal, refuseIfMissing } from '../refusal';
 import { amendableTermsOf, applyAmendment, handOver, type AmendableTerms } from './amendments';
 import { ChangeBuilder, type Change } from './change';
 import type { Consignment, Driver } from './consignment';
+import type { VehicleTerms } from './officeRequests';
 import { openConsignment, type Identity } from './opening';
 import { formatAddress, placeOf, stopSchema } from './places';
 import { hasEnded, missingFromTerms } from './status';
@@ -120,6 +121,21 @@ export function assignConsignment(
   if (consignment.signatures.length > 0) checkAmendable(consignment, decision);
   giveTo(change, driver, decision);
   return change.finish();
+}
+
+/** Changes vehicle and driver together, so that no DeCA is issued between the two changes. */
+export function assignWithVehicle(
+  consignment: Consignment,
+  driver: Driver,
+  vehicle: VehicleTerms,
+  decision: Decision,
+): Change {
+  const vehicleChange =
+    consignment.signatures.length > 0
+      ? amendConsignment(consignment, vehicle, decision)
+      : editConsignment(consignment, { ...termsOf(consignment), ...vehicle }, decision);
+  const driverChange = assignConsignment(vehicleChange.consignment, driver, decision);
+  return { ...driverChange, events: [...vehicleChange.events, ...driverChange.events] };
 }
 
 export const cancelConsignment = (consignment: Consignment, { at, reason }: Decision): Change =>

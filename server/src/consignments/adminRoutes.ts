@@ -12,6 +12,7 @@ import {
 import {
   amendConsignment,
   assignConsignment,
+  assignWithVehicle,
   cancelConsignment,
   dismissFlags,
   editConsignment,
@@ -112,8 +113,12 @@ export const consignmentAdminRoutes: Routes = async (app) => {
     decisionOptions('Assign or reassign a consignment', assignRequestSchema),
     (request) =>
       decide(request, async (consignment, decision, { scope }) => {
-        const known = await resolveReferences(scope, [request.body]);
-        return assignConsignment(consignment, known.driver(request.body.driverId), decision);
+        const { driverId, vehicle } = request.body;
+        const known = await resolveReferences(scope, [{ driverId, ...vehicle }]);
+        const driver = known.driver(driverId);
+        return vehicle
+          ? assignWithVehicle(consignment, driver, vehicle, decision)
+          : assignConsignment(consignment, driver, decision);
       }),
   );
 
