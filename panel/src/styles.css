@@ -14,7 +14,6 @@
 
   body {
     @apply bg-white text-[0.9375rem] leading-normal text-ink antialiased;
-    font-family: Inter, system-ui, sans-serif;
     overflow-wrap: break-word;
   }
 
@@ -31,6 +30,33 @@
   .control {
     @apply min-h-10 w-full rounded-lg border border-line bg-white px-3 py-1.5 text-ink placeholder:text-soft;
     @apply aria-[invalid=true]:border-stop aria-[invalid=true]:ring-1 aria-[invalid=true]:ring-stop;
+  }
+
+  .control-label {
+    @apply mb-1 block text-sm font-medium;
+  }
+
+  select.control,
+  .control[role='combobox'] {
+    @apply appearance-none truncate bg-no-repeat pr-8;
+    background-image: url('./chevron.svg');
+    background-position: right 0.75rem center;
+  }
+
+  /* In a narrow window each row becomes a block of labelled values. */
+  @media (max-width: 767px) {
+    .responsive-table thead {
+      @apply sr-only;
+    }
+
+    .responsive-table tbody tr {
+      @apply grid grid-cols-2 gap-x-4 gap-y-2 py-3;
+    }
+
+    .responsive-table td::before {
+      @apply block text-xs text-soft;
+      content: attr(data-label) / '';
+    }
   }
 
   .sidebar-item {

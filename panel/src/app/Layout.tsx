@@ -21,11 +21,11 @@ function Sidebar() {
   const { t } = useTranslation();
   const company = useCompany().data;
   return (
-    <header className="bg-night text-white lg:w-52 lg:shrink-0">
-      <div className="flex flex-wrap items-center gap-y-2 p-3 lg:sticky lg:top-0 lg:h-screen lg:flex-col lg:flex-nowrap lg:items-stretch lg:gap-y-4 lg:overflow-y-auto lg:pt-6">
+    <header className="bg-night text-white lg:w-56 lg:shrink-0">
+      <div className="flex flex-wrap items-center gap-y-1 px-1 py-2 max-sm:text-sm sm:p-3 lg:sticky lg:top-0 lg:h-screen lg:flex-col lg:flex-nowrap lg:items-stretch lg:gap-y-4 lg:overflow-y-auto lg:pt-6">
         <div className="grow px-3 lg:grow-0">
           <p className="text-2xl font-extrabold text-brand">Arriero</p>
-          <p className="min-h-5 text-sm text-rule">{company?.name}</p>
+          <p className="h-5 truncate text-sm text-rule max-sm:hidden">{company?.name}</p>
         </div>
         <nav className="flex w-full flex-wrap max-lg:order-last lg:grow lg:flex-col lg:flex-nowrap lg:gap-0.5">
           {SECTIONS.map((section) => (

@@ -20,15 +20,17 @@ function EventItem({ event }: { event: AuditReply['events'][number] }) {
     <li className="grid grid-cols-[2rem_minmax(0,1fr)]">
       <span className="tabular-nums text-soft">{sequence}</span>
       <div>
-        <p className="font-bold">{t(`audit.actions.${action}`)}</p>
-        <p className="text-sm text-soft">
-          {joinParts(
-            userName,
-            format.dateTime(at),
-            isDelayed && t('audit.received', { at: format.localDateTime(receivedAt) }),
-          )}
-        </p>
-        <div className="mt-1.5 space-y-1.5 text-sm empty:hidden">
+        <div className="flex flex-wrap items-baseline justify-between gap-x-4">
+          <p className="font-bold">{t(`audit.actions.${action}`)}</p>
+          <p className="text-sm text-soft">
+            {joinParts(
+              userName,
+              format.dateTime(at),
+              isDelayed && t('audit.received', { at: format.localDateTime(receivedAt) }),
+            )}
+          </p>
+        </div>
+        <div className="mt-1 space-y-1.5 text-sm empty:hidden">
           <EventDetails event={event} />
         </div>
       </div>

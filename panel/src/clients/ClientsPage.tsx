@@ -13,6 +13,7 @@ export function ClientsPage() {
     { title: t('fields.taxId'), cell: ({ taxId }) => taxId, kind: 'nowrap' },
     {
       title: t('fields.address'),
+      kind: 'wide',
       cell: (client) => (
         <TwoLineCell
           primary={formatAddress(client)}

@@ -9,10 +9,10 @@ interface Props {
 export const Page = ({ title, badge, actions, children }: Props & { badge?: ReactNode }) => (
   <div className="flex flex-col gap-5">
     <title>{`${title} · Arriero`}</title>
-    <header className="flex min-h-10 flex-wrap items-center gap-3">
+    <header className="flex min-h-10 flex-wrap items-center justify-between gap-3">
       <h1 className="text-2xl font-bold">{title}</h1>
       {badge}
-      <div className="ml-auto flex flex-wrap items-center gap-3">{actions}</div>
+      <div className="flex flex-wrap items-center gap-2 sm:ml-auto sm:gap-3">{actions}</div>
     </header>
     {children}
   </div>

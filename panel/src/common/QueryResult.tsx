@@ -23,8 +23,8 @@ export function QueryResult<Data>({ query, children }: Props<Data>) {
   const { t } = useTranslation();
   if (query.data !== undefined) return children(query.data);
   if (!query.error) return <LoadingIndicator />;
-  const retry = <Button onPress={() => query.refetch()}>{t('common.retry')}</Button>;
-  return <ErrorNotice error={query.error} action={retry} />;
+  const retryButton = <Button onPress={() => query.refetch()}>{t('common.retry')}</Button>;
+  return <ErrorNotice error={query.error} action={retryButton} />;
 }
 
 export function NextPageButton({ query }: { query: UseInfiniteQueryResult }) {

@@ -55,7 +55,12 @@ export function RecordsPage<Row extends { id: string }>(props: Props<Row>) {
       }
     >
       <Filters>
-        <InputFilter type="search" name="q" label={t(`${kind}.search`)} />
+        <InputFilter
+          type="search"
+          name="q"
+          label={t('common.search')}
+          placeholder={t(`${kind}.search`)}
+        />
         <CheckFilter name="inactive" label={t(`${kind}.inactive`)} />
       </Filters>
       <PagedTable

@@ -7,7 +7,7 @@ const PAGE_SIZE = 100;
 export interface Column<Row> {
   title: string;
   cell: (row: Row) => ReactNode;
-  /** `numeric` is right-aligned. Neither kind wraps. */
+  /** `numeric` is right-aligned; `wide` takes a full line in a narrow window. */
   kind?: 'numeric' | 'nowrap';
 }
 
@@ -21,11 +21,12 @@ interface Props<Row> {
 }
 
 const KIND_CLASSES = {
-  numeric: 'whitespace-nowrap text-right tabular-nums',
-  nowrap: 'whitespace-nowrap',
+  numeric: 'tabular-nums md:whitespace-nowrap md:text-right',
+  nowrap: 'md:whitespace-nowrap',
+  wide: 'col-span-2',
 };
 const getCellClasses = (kind?: keyof typeof KIND_CLASSES) =>
-  `px-2 py-2.5 ${kind ? KIND_CLASSES[kind] : ''}`;
+  `md:px-2 md:py-2.5 ${kind ? KIND_CLASSES[kind] : ''}`;
 
 export function Table<Row>({ label, columns, rows, getRowKey, empty }: Props<Row>) {
   if (rows.length === 0) {
@@ -33,8 +34,8 @@ export function Table<Row>({ label, columns, rows, getRowKey, empty }: Props<Row
   }
   return (
     // Focusable, so that a keyboard can scroll a table wider than the window.
-    <div role="group" aria-label={label} tabIndex={0} className="overflow-x-auto">
-      <table aria-label={label} className="w-full text-left">
+    <div role="group" aria-label={label} tabIndex={0} className="relative overflow-x-auto">
+      <table aria-label={label} className="responsive-table w-full text-left">
         <thead>
           <tr className="border-b border-line text-sm">
             {columns.map(({ title, kind }) => (
@@ -46,9 +47,12 @@ export function Table<Row>({ label, columns, rows, getRowKey, empty }: Props<Row
         </thead>
         <tbody>
           {rows.map((row, index) => (
-            <tr key={getRowKey?.(row) ?? index} className="border-b border-rule hover:bg-wash">
+            <tr
+              key={getRowKey?.(row) ?? index}
+              className="border-b border-rule last:border-0 md:hover:bg-wash"
+            >
               {columns.map(({ title, kind, cell }) => (
-                <td key={title} className={getCellClasses(kind)}>
+                <td key={title} data-label={title} className={getCellClasses(kind)}>
                   {cell(row) || '–'}
                 </td>
               ))}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useId, useState, type ReactNode } from 'react';
 import { useSearchParams } from 'react-router';
 
 /** Filters are stored in the query string, so that a view survives reloading and can be shared. */
@@ -30,28 +30,34 @@ interface Props {
 }
 
 export const Filters = ({ children }: { children: ReactNode }) => (
-  <div role="search" className="flex flex-wrap items-end gap-3">
+  <div role="search" className="flex flex-wrap items-end gap-2 text-sm">
     {children}
   </div>
 );
 
-const Caption = ({ children }: { children: string }) => (
-  <span className="mb-1 block text-sm font-medium">{children}</span>
-);
+interface InputFilterProps extends Props {
+  type: 'search' | 'date';
+  placeholder?: string;
+}
 
-export function InputFilter({ name, label, type }: Props & { type: 'search' | 'date' }) {
+export function InputFilter({ name, label, type, placeholder }: InputFilterProps) {
   const [value, setValue] = useFilter(name);
+  const id = useId();
   return (
-    <label className={type === 'search' ? 'grow basis-72' : 'w-40'}>
-      <Caption>{label}</Caption>
+    <div className={type === 'search' ? 'grow basis-full sm:basis-64' : 'w-36 max-sm:grow'}>
+      <label htmlFor={id} className="control-label">
+        {label}
+      </label>
       <input
+        id={id}
         type={type}
+        placeholder={placeholder}
         maxLength={120}
         className="control"
         value={value}
         onChange={({ target }) => setValue(target.value)}
       />
-    </label>
+    </div>
   );
 }
 
@@ -64,13 +70,21 @@ export const Options = ({ options }: { options: Option[] }) =>
 
 export function SelectFilter({ name, label, options }: Props & { options: Option[] }) {
   const [value, setValue] = useFilter(name);
+  const id = useId();
   return (
-    <label className="max-w-48">
-      <Caption>{label}</Caption>
-      <select className="control" value={value} onChange={({ target }) => setValue(target.value)}>
+    <div className="max-sm:w-36 max-sm:grow sm:max-w-44">
+      <label htmlFor={id} className="control-label">
+        {label}
+      </label>
+      <select
+        id={id}
+        className="control"
+        value={value}
+        onChange={({ target }) => setValue(target.value)}
+      >
         <Options options={options} />
       </select>
-    </label>
+    </div>
   );
 }
 

@@ -66,7 +66,7 @@ function ConsignmentTable({ consignments }: { consignments: Consignment[] }) {
   );
 }
 
-/** A flagged consignment may be pages down the list. */
+/** Announces flagged consignments, which may not be on the list's first page. */
 function AttentionNotice() {
   const { t } = useTranslation();
   const { data } = useApi('/consignments/search', searchReplySchema, { flagged: true, limit: 1 });
@@ -86,7 +86,7 @@ export function ConsignmentsPage() {
   const filter = useFilters(consignmentFilterSchema);
   const search = usePagedApi('/consignments/search', searchReplySchema, filter);
   const isUnfiltered = Object.keys(filter).length === 0 && !search.isPlaceholderData;
-  const statuses = statusSchema.options.map((value) => ({
+  const statusOptions = statusSchema.options.map((value) => ({
     value,
     label: format.status(value),
   }));
@@ -113,11 +113,16 @@ export function ConsignmentsPage() {
     >
       {!filter.flagged && <AttentionNotice />}
       <Filters>
-        <InputFilter type="search" name="q" label={t('consignments.search')} />
+        <InputFilter
+          type="search"
+          name="q"
+          label={t('common.search')}
+          placeholder={t('consignments.search')}
+        />
         <SelectFilter
           name="status"
           label={t('consignments.status')}
-          options={[{ value: '', label: t('common.all') }, ...statuses]}
+          options={[{ value: '', label: t('common.all') }, ...statusOptions]}
         />
         <DriverFilter />
         <InputFilter type="date" name="from" label={t('consignments.from')} />

@@ -5,7 +5,7 @@ import { Chip } from '../common/Chip';
 import { LoadingIndicator } from '../common/QueryResult';
 import { Section } from '../common/Page';
 
-/** Leads a company with no consignments yet to its first. */
+/** The onboarding checklist, shown until the company has a consignment. */
 export function FirstSteps() {
   const { t } = useTranslation();
   const company = useCompany().data;

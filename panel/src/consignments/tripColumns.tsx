@@ -13,6 +13,7 @@ export function useTripColumns<Trip extends Omit<Terms, 'carrier' | 'goodsLines'
     { title: t('fields.date'), cell: (trip) => format.date(trip.plannedDate), kind: 'nowrap' },
     {
       title: t('consignments.route'),
+      kind: 'wide',
       cell: (trip) => (
         <TwoLineCell
           primary={`${trip.loadTown || '…'} → ${trip.unloadTown || '…'}`}

@@ -1,7 +1,9 @@
 import { fold } from '@arriero/core/typed/fold';
+import { use, useEffect } from 'react';
 import {
   Button,
   ComboBox,
+  ComboBoxStateContext,
   Input,
   ListBox,
   ListBoxItem,
@@ -17,6 +19,20 @@ import { useField } from './useSchemaForm';
 
 interface ComboBoxOption extends Option {
   detail?: string | null;
+}
+
+/** Highlights the first match of the typed text, so that Enter or Tab selects it. */
+function FirstMatchHighlighter() {
+  const state = use(ComboBoxStateContext);
+  useEffect(() => {
+    if (!state?.isOpen) return;
+    const { inputValue, selectedItems, selectionManager, collection } = state;
+    const isSearching = inputValue !== '' && inputValue !== selectedItems[0]?.textValue;
+    if (isSearching && selectionManager.focusedKey === null && collection.size > 0) {
+      selectionManager.setFocusedKey(collection.getFirstKey());
+    }
+  }, [state]);
+  return null;
 }
 
 /** Selects one of many records by typing part of its name. Its value is the id, or null. */
@@ -47,11 +63,10 @@ export function ComboBoxField(props: FieldProps & { options: ComboBoxOption[] })
           defaultFilter={(label, inputValue) => fold(label).includes(fold(inputValue))}
           allowsEmptyCollection
         >
-          <Input ref={ref} className="control pr-10" placeholder={t('common.typeToSearch')} />
-          <Button className="absolute inset-y-0 right-0 flex w-10 items-center justify-center">
-            <span className="mb-1 size-2 rotate-45 border-b-2 border-r-2 border-ink" />
-          </Button>
-          <Popover className="w-[--trigger-width] overflow-hidden rounded-lg border border-line bg-white shadow-lg">
+          <FirstMatchHighlighter />
+          <Input ref={ref} className="control" placeholder={t('common.typeToSearch')} />
+          <Button className="absolute inset-y-0 right-0 w-10" />
+          <Popover className="w-[--trigger-width] min-w-64 overflow-hidden rounded-lg border border-line bg-white shadow-lg">
             <Virtualizer layout={ListLayout} layoutOptions={{ estimatedRowSize: 48 }}>
               <ListBox<ComboBoxOption>
                 className="max-h-[inherit] overflow-auto outline-none"

@@ -5,7 +5,7 @@ import { Dialog, Footer } from '../common/Dialog';
 
 const confirmUnload = (event: BeforeUnloadEvent) => event.preventDefault();
 
-/** While mounted, leaving the page takes a confirmation. */
+/** While mounted, navigation and page unload require confirmation. */
 export function UnsavedChangesGuard() {
   const { t } = useTranslation();
   const blocker = useBlocker(true);

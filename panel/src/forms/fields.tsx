@@ -37,7 +37,7 @@ export function FieldFrame(props: FrameProps) {
   const id = useId();
   return (
     <div className="min-w-0">
-      <label id={`${id}label`} htmlFor={id} className="mb-1 block text-sm font-medium">
+      <label id={`${id}label`} htmlFor={id} className="control-label">
         {label}
       </label>
       {children({

@@ -7,7 +7,7 @@ import { useDebounce } from 'use-debounce';
 import { requestJson } from '../api/queries';
 import { TextField, type FieldProps } from './fields';
 
-// Foreign tax ids and plates circulate, so a doubtful one gets a warning and is saved all the same.
+// Foreign tax ids and plates are legitimate, so a failed check is a warning and not an error.
 
 const DEBOUNCE_MS = 600;
 

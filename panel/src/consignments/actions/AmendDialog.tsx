@@ -1,7 +1,6 @@
 import { REASON_CHARACTERS } from '@arriero/core/consignment/consignment';
-import type { AmendRequest } from '@arriero/core/consignment/officeRequests';
+import { vehicleTermsSchema, type AmendRequest } from '@arriero/core/consignment/officeRequests';
 import { placeOf } from '@arriero/core/consignment/places';
-import { termsSchema } from '@arriero/core/consignment/terms';
 import { count, requiredText } from '@arriero/core/fields';
 import { fail } from '@arriero/core/typed/faults';
 import { useTranslation } from 'react-i18next';
@@ -17,8 +16,7 @@ import { ActionDialog } from './ActionDialog';
 
 /** A vehicle can be replaced but not removed, so `hasVehicle` makes the field required. */
 const createAmendSchema = (hasVehicle: boolean) =>
-  termsSchema
-    .pick({ vehicleId: true, plate: true, trailerPlate: true })
+  vehicleTermsSchema
     .extend({
       version: count,
       reason: requiredText(REASON_CHARACTERS),

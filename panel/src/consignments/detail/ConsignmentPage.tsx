@@ -80,8 +80,8 @@ export function ConsignmentPage() {
       </div>
       <div className="grid items-start gap-5 xl:grid-cols-[minmax(0,1fr)_22rem]">
         <div className="min-w-0 space-y-5">
-          <GoodsSection goodsLines={consignment.goodsLines} />
           <TransportSection consignment={consignment} />
+          <GoodsSection goodsLines={consignment.goodsLines} />
           {amendments.length > 0 && <AmendmentsSection amendments={amendments} />}
           <SignaturesSection consignment={consignment} />
           <ReservationsSection reservations={consignment.reservationEntries} />

@@ -48,6 +48,7 @@ export function GoodsSection({ goodsLines }: { goodsLines: GoodsLine[] }) {
   const columns: Column<GoodsLine>[] = [
     {
       title: t('fields.description'),
+      kind: 'wide',
       cell: (line) => (
         <TwoLineCell
           primary={joinParts(line.description, line.marks)}

@@ -41,7 +41,7 @@ const en = {
   price: 'Price',
   priceHint: 'Printed on the note, where all parties see it.',
   contractReference: 'Contract',
-  contractReferenceHint: 'A reference to the contract can stand in place of the price.',
+  contractReferenceHint: 'Its reference can replace the price.',
   instructions: 'Instructions',
   specialPermit: 'Special permit',
   reason: 'Reason',
