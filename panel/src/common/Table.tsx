@@ -8,7 +8,7 @@ export interface Column<Row> {
   title: string;
   cell: (row: Row) => ReactNode;
   /** `numeric` is right-aligned; `wide` takes a full line in a narrow window. */
-  kind?: 'numeric' | 'nowrap';
+  kind?: 'numeric' | 'nowrap' | 'wide';
 }
 
 interface Props<Row> {
