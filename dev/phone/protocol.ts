@@ -9,6 +9,8 @@ export interface Switches {
   system: Device['system'];
   /** Whether links such as `waze:` and `geo:` find an app. */
   navigatorApps: boolean;
+  /** Whether `tel:` links find an app. A tablet has none. */
+  dialer: boolean;
   /** Without one, an Android build has no map. */
   mapKey: boolean;
   locationAccess: LocationAccess;
@@ -26,6 +28,7 @@ export const INITIAL_SWITCHES: Switches = {
   storageFull: false,
   system: 'android',
   navigatorApps: true,
+  dialer: true,
   mapKey: true,
   locationAccess: 'undetermined',
   locationAnswer: 'granted',

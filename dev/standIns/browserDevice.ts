@@ -32,10 +32,9 @@ export const browserDevice: Device = {
   location,
   links: {
     async open(url) {
+      const hasApp = url.startsWith('tel:') ? switches().dialer : switches().navigatorApps;
       if (/^https?:/.test(url)) window.open(url, '_blank', 'noopener');
-      else if (!url.startsWith('tel:') && !switches().navigatorApps) {
-        throw new Error(`No app opens ${url}`);
-      }
+      else if (!hasApp) throw new Error(`No app opens ${url}`);
       report({ kind: 'link', url });
     },
     openSettings: async () => report({ kind: 'link', url: 'app-settings:' }),

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/component/common/Button';
-import { Dialog } from '@/component/common/Dialog';
+import { ConfirmDialog } from '@/component/common/ConfirmDialog';
 import { useAttempt } from '@/component/common/useAttempt';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { signOut } from '@/store/sessionThunks';
@@ -14,24 +13,16 @@ export function SignOutDialog({ onClose }: { onClose: () => void }) {
   const count = useAppSelector(selectPendingCount);
   const hasUnsentWork = count > 0;
 
-  function leave() {
-    onClose();
-    void attempt(() => dispatch(signOut()).unwrap());
-  }
-
   return (
-    <Dialog
+    <ConfirmDialog
       icon={hasUnsentWork ? 'cloud-arrow-up' : 'right-from-bracket'}
       tone={hasUnsentWork ? 'stop' : 'notice'}
       title={t(hasUnsentWork ? 'pendingTitle' : 'title')}
       message={hasUnsentWork ? t('pending', { count }) : t('message')}
       onClose={onClose}
-      actions={
-        <>
-          <Button variant="danger" label={t(hasUnsentWork ? 'anyway' : 'action')} onPress={leave} />
-          <Button variant="primary" label={t('stay')} onPress={onClose} />
-        </>
-      }
+      confirmLabel={t(hasUnsentWork ? 'anyway' : 'action')}
+      cancelLabel={t('stay')}
+      onConfirm={() => attempt(() => dispatch(signOut()).unwrap())}
     />
   );
 }

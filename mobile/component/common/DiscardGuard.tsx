@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from './Button';
-import { Dialog } from './Dialog';
+import { ConfirmDialog } from './ConfirmDialog';
 
 interface Props {
   isDirty: boolean;
@@ -13,29 +12,24 @@ interface Props {
 export function DiscardGuard({ isDirty, onDiscard }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(isDirty, ({ data }) => setLeaving(data.action));
-  if (!leaving) return null;
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(isDirty, ({ data }) => setBlockedAction(data.action));
+  if (!blockedAction) return null;
 
-  const stay = () => setLeaving(null);
-  const leave = () => {
-    setLeaving(null);
+  const discardChanges = () => {
     onDiscard?.();
-    navigation.dispatch(leaving);
+    navigation.dispatch(blockedAction);
   };
 
   return (
-    <Dialog
+    <ConfirmDialog
       icon="pen"
       title={t('common.discard.title')}
       message={t('common.discard.message')}
-      onClose={stay}
-      actions={
-        <>
-          <Button variant="danger" label={t('common.discard.leave')} onPress={leave} />
-          <Button variant="primary" label={t('common.discard.stay')} onPress={stay} />
-        </>
-      }
+      onClose={() => setBlockedAction(null)}
+      confirmLabel={t('common.discard.leave')}
+      cancelLabel={t('common.discard.stay')}
+      onConfirm={discardChanges}
     />
   );
 }

@@ -1,17 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/component/common/Button';
-import { Dialog } from '@/component/common/Dialog';
+import { ConfirmDialog } from '@/component/common/ConfirmDialog';
 
 export function DeleteExpenseButton({ onConfirm }: { onConfirm: () => void }) {
   const { t } = useTranslation();
   const [isDialogOpen, setDialogOpen] = useState(false);
   const closeDialog = () => setDialogOpen(false);
-
-  function confirmDeletion() {
-    closeDialog();
-    onConfirm();
-  }
 
   return (
     <>
@@ -22,18 +17,15 @@ export function DeleteExpenseButton({ onConfirm }: { onConfirm: () => void }) {
         onPress={() => setDialogOpen(true)}
       />
       {isDialogOpen && (
-        <Dialog
+        <ConfirmDialog
           icon="trash"
           tone="stop"
           title={t('expenses.deleteTitle')}
           message={t('expenses.deleteMessage')}
           onClose={closeDialog}
-          actions={
-            <>
-              <Button variant="danger" label={t('common.delete')} onPress={confirmDeletion} />
-              <Button variant="primary" label={t('expenses.keep')} onPress={closeDialog} />
-            </>
-          }
+          confirmLabel={t('common.delete')}
+          cancelLabel={t('expenses.keep')}
+          onConfirm={onConfirm}
         />
       )}
     </>

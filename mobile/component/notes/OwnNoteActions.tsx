@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Note } from '@arriero/core/notes/note';
 import { Button } from '@/component/common/Button';
 import { ButtonRow } from '@/component/common/ButtonRow';
-import { Dialog } from '@/component/common/Dialog';
+import { ConfirmDialog } from '@/component/common/ConfirmDialog';
 import { useAttempt } from '@/component/common/useAttempt';
 import { useAppDispatch } from '@/store/hooks';
 import { writeNote } from '@/store/officeThunks';
@@ -17,7 +17,6 @@ export function OwnNoteActions({ note: { id, consignmentId, text } }: { note: No
   const closeDialog = () => setOpenDialog(null);
 
   function deleteNote() {
-    closeDialog();
     return attempt(() => dispatch(writeNote({ op: 'delete', id, consignmentId, text })).unwrap());
   }
 
@@ -36,18 +35,14 @@ export function OwnNoteActions({ note: { id, consignmentId, text } }: { note: No
         <NoteEditor note={{ id, consignmentId, text }} onClose={closeDialog} />
       )}
       {openDialog === 'delete' && (
-        <Dialog
+        <ConfirmDialog
           icon="trash"
           tone="stop"
           title={t('office.notes.deleteTitle')}
           message={t('office.notes.deleteMessage')}
           onClose={closeDialog}
-          actions={
-            <>
-              <Button variant="danger" label={t('common.delete')} onPress={deleteNote} />
-              <Button label={t('common.cancel')} onPress={closeDialog} />
-            </>
-          }
+          confirmLabel={t('common.delete')}
+          onConfirm={deleteNote}
         />
       )}
     </>

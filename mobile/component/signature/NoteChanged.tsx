@@ -6,7 +6,7 @@ import { Dialog } from '@/component/common/Dialog';
 
 interface Props {
   consignment: Consignment;
-  /** False while another modal is open, since iOS shows one at a time. */
+  /** False while the signature is being saved. */
   canInterrupt: boolean;
 }
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/component/common/Button';
 import { ButtonRow } from '@/component/common/ButtonRow';
-import { Dialog } from '@/component/common/Dialog';
+import { ConfirmDialog } from '@/component/common/ConfirmDialog';
 import { Section } from '@/component/common/Section';
 import { Text } from '@/component/common/Text';
 import { useAttempt } from '@/component/common/useAttempt';
@@ -18,14 +18,10 @@ export function SavedSignatureSection() {
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
   const fileId = useAppSelector(selectUser)?.savedSignatureFileId;
-  const [isAsking, setAsking] = useState(false);
+  const [isDialogOpen, setDialogOpen] = useState(false);
 
   const draw = () => navigation.navigate('SavedSignature');
-  const keep = () => setAsking(false);
-  function remove() {
-    setAsking(false);
-    return attempt(() => dispatch(saveSignature(null)).unwrap());
-  }
+  const deleteSignature = () => attempt(() => dispatch(saveSignature(null)).unwrap());
 
   return (
     <Section title={t('signature.saved.title')}>
@@ -38,7 +34,7 @@ export function SavedSignatureSection() {
               variant="danger"
               icon="trash"
               label={t('common.delete')}
-              onPress={() => setAsking(true)}
+              onPress={() => setDialogOpen(true)}
             />
           </ButtonRow>
         </>
@@ -48,19 +44,15 @@ export function SavedSignatureSection() {
           <Button icon="signature" label={t('signature.saved.draw')} onPress={draw} />
         </>
       )}
-      {isAsking && (
-        <Dialog
+      {isDialogOpen && (
+        <ConfirmDialog
           icon="trash"
           tone="stop"
           title={t('signature.saved.deleteTitle')}
           message={t('signature.saved.deleteMessage')}
-          onClose={keep}
-          actions={
-            <>
-              <Button variant="danger" label={t('common.delete')} onPress={remove} />
-              <Button variant="primary" label={t('common.cancel')} onPress={keep} />
-            </>
-          }
+          onClose={() => setDialogOpen(false)}
+          confirmLabel={t('common.delete')}
+          onConfirm={deleteSignature}
         />
       )}
     </Section>

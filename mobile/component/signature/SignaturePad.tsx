@@ -71,7 +71,7 @@ function SignatureBox({ consignment, role, driver }: Props) {
         )}
       </PadScreen>
       {isReading ? <WholeNote consignment={consignment} onClose={() => setReading(false)} /> : null}
-      <NoteChanged consignment={consignment} canInterrupt={!isReading && !isBusy} />
+      <NoteChanged consignment={consignment} canInterrupt={!isBusy} />
       <DiscardGuard isDirty={isUnsaved} />
     </>
   );

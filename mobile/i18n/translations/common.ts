@@ -1,3 +1,4 @@
+import { STATUS_LABELS } from '@arriero/core/labels';
 import { defineTexts } from '@/i18n/defineTexts';
 
 export const common = defineTexts({
@@ -23,14 +24,7 @@ export const common = defineTexts({
       map: 'Map',
       account: 'Account',
     },
-    status: {
-      draft: 'Draft',
-      assigned: 'Assigned',
-      loading: 'Loading',
-      in_transit: 'In transit',
-      delivered: 'Delivered',
-      cancelled: 'Cancelled',
-    },
+    status: STATUS_LABELS.en,
     signer: { shipper: 'Shipper', driver: 'Driver', consignee: 'Consignee' },
     signatureOf: {
       shipper: 'Shipper signature',
@@ -74,14 +68,7 @@ export const common = defineTexts({
       map: 'Mapa',
       account: 'Cuenta',
     },
-    status: {
-      draft: 'Borrador',
-      assigned: 'Asignado',
-      loading: 'En carga',
-      in_transit: 'En ruta',
-      delivered: 'Entregado',
-      cancelled: 'Cancelado',
-    },
+    status: STATUS_LABELS.es,
     signer: { shipper: 'Remitente', driver: 'Conductor', consignee: 'Destinatario' },
     signatureOf: {
       shipper: 'Firma del remitente',

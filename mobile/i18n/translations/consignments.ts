@@ -41,7 +41,7 @@ export const consignments = defineTexts({
       cancelled: 'Do not go on with it. Anything you had signed is kept on record.',
       withdrawn: 'It is no longer yours. Anything you had signed still goes to the office.',
       deliveredElsewhere:
-        'The e-CMR from that phone arrived first and is the one that counts. Yours is kept on record.',
+        'The e-CMR from that phone is the one that counts. Anything signed on this one is kept on record.',
     },
   },
   es: {
@@ -84,7 +84,7 @@ export const consignments = defineTexts({
       cancelled: 'No sigas con este porte. Lo que ya estuviera firmado queda registrado.',
       withdrawn: 'Ya no es tuyo. Lo que ya estuviera firmado llega igualmente a la oficina.',
       deliveredElsewhere:
-        'El e-CMR de ese teléfono llegó antes y es el que vale. El tuyo queda registrado.',
+        'Vale el e-CMR de ese teléfono. Lo que se haya firmado en este queda registrado.',
     },
   },
 });

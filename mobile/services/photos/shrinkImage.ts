@@ -3,7 +3,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 const JPEG_QUALITY = 0.7;
 
 /** Enough to read a receipt or judge damage, at a few hundred kilobytes. */
-export const PHOTO_PIXELS = 2_000_000;
+const PHOTO_PIXELS = 2_000_000;
 
 /** Returns the address of an upright copy with at most `maxPixels`, and none of the metadata. */
 export async function shrinkImage(

@@ -1,15 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { LANGUAGES } from '@arriero/core/language';
 import { openTab, tapButtons, tapControl } from '../driver/actions';
-import { getField, getRow } from '../driver/locators';
+import { getButton, getField, getRow } from '../driver/locators';
 import { textsIn } from '../support/texts';
 import { test } from './fixtures';
+
+/** "Miércoles, 30 de septiembre" leaves the least width for the badge in the header. */
+const LONGEST_DATE = new Date('2026-09-30T09:00:00+02:00');
 
 for (const language of LANGUAGES) {
   const { account, auth, common, detail, problems, signature } = textsIn(language);
 
   test.describe(`cab rules (${language})`, () => {
-    test.use({ language });
+    test.use({ language, startTime: LONGEST_DATE });
 
     test('sign-in', async ({ phone, company, checkScreen }) => {
       await checkScreen('SignIn', auth.tagline);
@@ -22,6 +25,12 @@ for (const language of LANGUAGES) {
       await phone.cutNetwork();
       await tapButtons(phone, auth.submit);
       await checkScreen('SignInRefusal offline', auth.refused.offline);
+    });
+
+    test('a failed launch', async ({ phone, checkScreen }) => {
+      await phone.page.evaluate(() => localStorage.setItem('secret.session', 'invalid JSON'));
+      await phone.restart();
+      await checkScreen('Breakdown', problems.crashed);
     });
 
     test('My account', async ({ phone, company, checkScreen }) => {
@@ -60,6 +69,7 @@ for (const language of LANGUAGES) {
       await openSeededConsignment();
       await phone.cutNetwork();
       await tapButtons(phone, detail.advance.loading);
+      await getButton(phone, detail.advance.in_transit).waitFor();
       await checkScreen('Detail offline', common.noCoverage);
       await tapButtons(phone, common.back);
       await checkScreen('Consignments offline', common.tabs.account);

@@ -33,7 +33,7 @@ const LONG_TERMS = {
 };
 
 for (const language of LANGUAGES) {
-  const { common, consignments, detail, problems } = textsIn(language);
+  const { common, consignments, detail, documents, problems } = textsIn(language);
 
   test.describe(`cab rules (${language})`, () => {
     test.use({ language });
@@ -59,8 +59,10 @@ for (const language of LANGUAGES) {
       await checkScreen('History', delivered.number);
       await openConsignment(phone, delivered);
       await checkScreen('Detail delivered', detail.viewNote);
-      await tapButtons(phone, common.back);
       await phone.cutNetwork();
+      await tapButtons(phone, detail.viewNote);
+      await checkScreen('NoteViewer offline', documents.unavailable);
+      await tapButtons(phone, common.back, common.back);
       await getField(phone, consignments.past.search).fill('Oslo');
       await checkScreen('History no match', consignments.past.noMatch);
     });
@@ -72,6 +74,9 @@ for (const language of LANGUAGES) {
       await checkScreen('Detail loading', detail.advance.in_transit);
       await tapButtons(phone, detail.advance.in_transit);
       await checkScreen('ErrorDialog', problems.notYet);
+      await phone.flip({ dialer: false });
+      await tapButtons(phone, common.understood, new RegExp(LONG_TERMS.loadContactName));
+      await checkScreen('CallButton failed', common.understood);
     });
 
     test('the detail in transit', async ({

@@ -17,6 +17,8 @@ type ConsignmentFactory = (
 
 interface DriverFixtures {
   language: Language;
+  /** The phone's clock at launch. Defaults to the current time. */
+  startTime: Date | undefined;
   /** Assigns a consignment to the driver and applies `acts` to it, through the API. */
   seedConsignment: ConsignmentFactory;
   /** Seeds a consignment, signs the driver in and opens its detail screen. */
@@ -25,10 +27,11 @@ interface DriverFixtures {
 
 export const test = base.extend<DriverFixtures>({
   language: ['en', { option: true }],
+  startTime: [undefined, { option: true }],
 
   // With a controllable clock, `tapControl` skips the double-tap interval instead of waiting.
-  phone: async ({ openPhone, language }, use) =>
-    use(await openPhone({ language, clock: new Date() })),
+  phone: async ({ openPhone, language, startTime }, use) =>
+    use(await openPhone({ language, clock: startTime ?? new Date() })),
 
   async seedConsignment({ company }, use) {
     await use(async (acts = [], overrides = {}) => {

@@ -1,5 +1,6 @@
 import { decodeQrCode, readPdf } from '../../documents/readPdf';
 import { deliver, digestOf, LOADING, sign } from '../../samples/consignments';
+import { decide } from '../../support/work';
 import {
   createSavedSignature,
   openConsignment,
@@ -205,6 +206,29 @@ test('Deliver can be retried after the PDF could not be stored', async ({
   await phone.flip({ storageFull: false });
   await tapButtons(phone, 'Got it', 'Deliver');
   await waitForServerCopy(company, consignment, { status: 'delivered' });
+});
+
+test('a relief driver signs and delivers offline, and the PDF has both drivers', async ({
+  phone,
+  company,
+  seedConsignment,
+}) => {
+  const { admin, otherDriver } = company;
+  const consignment = await seedConsignment(LOADING);
+  await decide(admin, consignment, 'assign', { driverId: otherDriver.user.id, reason: 'Relevo' });
+  await phone.signIn(otherDriver.login);
+  await openConsignment(phone, consignment);
+  await waitForSignatureImages(phone, 2);
+  await phone.cutNetwork();
+
+  await tapButtons(phone, 'Driver signature');
+  await submitSignature(phone, 'Иван Петров');
+  await tapButtons(phone, 'Consignee signature');
+  await submitSignature(phone, 'Claire Morel');
+  await tapButtons(phone, 'Deliver');
+
+  const { text } = await readPdf(await sharePdf(phone));
+  expect(text).toMatch(/Carrier's signature Ana Ruiz .* Иван Петров .* Goods received/);
 });
 
 test('a delivered consignment has no signing or reservation controls', async ({

@@ -55,6 +55,7 @@ test.describe('the shipper pad', () => {
       signatures: [{ role: 'shipper' }],
     });
     const image = PNG.sync.read(await company.office.get(`/files/${signatures[0].imageFileId}`));
+    // The stroke is wider than a portrait screen, and the stored image is trimmed to the stroke.
     expect(image.width).toBeGreaterThan(USUAL_PHONE.width);
   });
 
