@@ -19,6 +19,8 @@ export function startJobs({ database, log }: FastifyInstance): () => Promise<voi
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: PRINTER_IDLE_MS,
+    // With V8's default limits the thread accumulates 100 MB of garbage between collections.
+    resourceLimits: { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 256 },
   });
 
   /** `work` says whether more is waiting. */
