@@ -11,12 +11,14 @@ import { DraftField } from './DraftField';
 
 const FREQUENT_COUNTRIES = ['ES', 'FR', 'PT'];
 
-function listCountryOptions(language: Language) {
+/** `selectedCode` may come from a client outside `ROAD_COUNTRIES`. */
+function listCountryOptions(selectedCode: string, language: Language) {
+  const firstCodes = [...new Set([...FREQUENT_COUNTRIES, selectedCode])].filter(Boolean);
   const toOption = (code: string) => ({ value: code, title: countryName(code, language) });
-  const otherOptions = ROAD_COUNTRIES.filter((code) => !FREQUENT_COUNTRIES.includes(code))
+  const otherOptions = ROAD_COUNTRIES.filter((code) => !firstCodes.includes(code))
     .map(toOption)
     .sort((a, b) => a.title.localeCompare(b.title, language));
-  return [...FREQUENT_COUNTRIES.map(toOption), ...otherOptions];
+  return [...firstCodes.map(toOption), ...otherOptions];
 }
 
 interface Props {
@@ -30,7 +32,7 @@ export function AddressFields({ name, isRequired }: Props) {
   const { form, getWarning } = useDraftContext();
   const { field: countryField } = useController({ control: form.control, name: `${name}.country` });
   const country = countryField.value ?? '';
-  const countryOptions = useMemo(() => listCountryOptions(language), [language]);
+  const countryOptions = useMemo(() => listCountryOptions(country, language), [country, language]);
 
   return (
     <>

@@ -13,7 +13,7 @@ const TOKEN_LENGTH = 32;
  * Such as `7K3M-9QXD-2F4A`. No number of the panel's has that form, and its 60 bits need no word
  * with other phones: a company with a million drafts has a one in two million chance of a pair.
  */
-export function draftNumber(consignmentId: string): string {
+function createDraftNumber(consignmentId: string): string {
   const digest = hashContent([consignmentId]);
   return 'xxxx-xxxx-xxxx'.replace(/x/g, (_, index: number) =>
     SYMBOLS.charAt(parseInt(digest.slice(2 * index, 2 * index + 2), 16) % SYMBOLS.length),
@@ -36,7 +36,7 @@ export function scanStep(
     payload: {
       consignmentId,
       at,
-      number: draftNumber(consignmentId),
+      number: createDraftNumber(consignmentId),
       source: 'scan',
       revision: 1,
       terms,
