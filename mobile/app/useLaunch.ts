@@ -24,7 +24,7 @@ export function useLaunch(): boolean {
   const isReady = phase !== 'starting' && (hasFonts || fontError !== null);
 
   useEffect(() => {
-    dispatch(launch());
+    void dispatch(launch());
     void display.lockOrientation('portrait');
   }, [dispatch, display]);
 

@@ -20,7 +20,7 @@ export function DetailNews({ consignment, isWithdrawn }: Props) {
   const isSeenByOpening = unseen !== null && (unseen === 'new' || unseen === lasting);
 
   useEffect(() => {
-    if (isFocused && isSeenByOpening) dispatch(markSeen(id));
+    if (isFocused && isSeenByOpening) void dispatch(markSeen(id));
   }, [dispatch, id, isFocused, isSeenByOpening]);
 
   const news = unseen ?? lasting;

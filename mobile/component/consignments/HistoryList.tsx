@@ -30,7 +30,7 @@ export function HistoryList() {
   const [text] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
 
   useEffect(() => {
-    dispatch(searchHistory(text));
+    void dispatch(searchHistory(text));
   }, [dispatch, text, revision]);
 
   return (

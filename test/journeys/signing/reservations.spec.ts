@@ -14,6 +14,9 @@ import {
 import { expect, test } from '../driver/fixtures';
 import { getField, getHeading, getImage, getText } from '../driver/locators';
 
+/** Delivering resizes each photo in turn, which is slow on a busy machine. */
+const PHOTO_PDF_TIMEOUT_MS = 90_000;
+
 test('a signer raises a reservation from the pad without losing the drawing', async ({
   phone,
   company,
@@ -124,6 +127,7 @@ test('a PDF with the maximum photo count stays under the upload limit', async ({
   await openSeededConsignment([...LOADING, reserve({ photoFileIds }), sign('consignee')]);
   await expect(getImage(phone, /^Photo \d+ of the reservation$/)).toHaveCount(photoFileIds.length);
   await tapButtons(phone, 'Deliver', 'Deliver');
+  await getHeading(phone, 'Delivered').waitFor({ timeout: PHOTO_PDF_TIMEOUT_MS });
 
   const pdf = await sharePdf(phone);
   expect(pdf.length).toBeLessThan(LIMITS.fileBytes);
