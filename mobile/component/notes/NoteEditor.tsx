@@ -1,8 +1,11 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@arriero/core/limits';
 import { noteEditSchema } from '@arriero/core/notes/note';
 import { Button } from '@/component/common/Button';
+import { ButtonRow } from '@/component/common/ButtonRow';
+import { ConfirmDialog } from '@/component/common/ConfirmDialog';
 import { Dialog } from '@/component/common/Dialog';
 import { FormField } from '@/component/common/FormField';
 import { Text } from '@/component/common/Text';
@@ -25,6 +28,8 @@ export function NoteEditor({ note, onClose }: Props) {
   const { control, handleSubmit, setError } = useSchemaForm(noteEditSchema, { text: note.text });
   const currentText = useWatch({ control, name: 'text' });
   const isDirty = currentText !== note.text;
+  const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
+  const requestClose = () => (isDirty ? setConfirmingDiscard(true) : onClose());
 
   const saveNote = handleSubmit(async ({ text }) => {
     try {
@@ -36,16 +41,28 @@ export function NoteEditor({ note, onClose }: Props) {
     }
   });
 
+  if (isConfirmingDiscard) {
+    return (
+      <ConfirmDialog
+        icon="pen"
+        title={t('common.discard.title')}
+        confirmLabel={t('common.discard.leave')}
+        cancelLabel={t('common.discard.stay')}
+        onConfirm={onClose}
+        onClose={() => setConfirmingDiscard(false)}
+      />
+    );
+  }
   return (
     <Dialog
       title={t(note.id ? 'office.notes.edit' : 'office.notes.add')}
-      // Android's back button must not discard unsaved text.
-      onClose={() => isDirty || onClose()}
+      onClose={requestClose}
       actions={
-        <>
-          <Button label={t(isDirty ? 'common.discard.leave' : 'common.cancel')} onPress={onClose} />
+        // One row leaves room for the field above the keyboard on a small phone.
+        <ButtonRow>
+          <Button className="grow" label={t('common.cancel')} onPress={requestClose} />
           <Button variant="primary" label={t('common.save')} onPress={saveNote} />
-        </>
+        </ButtonRow>
       }
     >
       <FormField control={control} name="text" label={t('office.notes.text')} multiline autoFocus />

@@ -167,6 +167,13 @@ test.describe('the watcher stops', () => {
     await expectWatcher(phone, 'stopped');
   });
 
+  test('on reassignment', async ({ phone, company, openSeededConsignment }) => {
+    const consignment = await openSeededConsignment([startLoading]);
+    await expectWatcher(phone, 'running');
+    await decide(company.admin, consignment, 'assign', { driverId: company.otherDriver.user.id });
+    await expectWatcher(phone, 'stopped');
+  });
+
   test('on sign-out', async ({ phone, company, seedConsignment }) => {
     await seedConsignment([startLoading]);
     await phone.signIn(company.driver.login);

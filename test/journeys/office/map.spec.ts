@@ -1,4 +1,5 @@
 import { startLoading } from '../../samples/consignments';
+import type { Actor } from '../../support/client';
 import { openTab, tapControl } from '../driver/actions';
 import { getHeading, getRow } from '../driver/locators';
 import type { Phone } from '../support/Phone';
@@ -8,6 +9,11 @@ const HOUR_MS = 3_600_000;
 const POLLING_INTERVAL_MS = 15_000;
 
 const getPins = ({ page }: Phone) => page.getByRole('tooltip');
+
+async function openMapAs(phone: Phone, user: Actor) {
+  await phone.signIn(user.login);
+  await openTab(phone, 'Map');
+}
 
 test('the map fits every truck, and a pin opens its consignment', async ({
   phone,
@@ -19,8 +25,7 @@ test('the map fits every truck, and a pin opens its consignment', async ({
   const inHamburg = await seedConsignment([startLoading], { plate: '2222 CCC' });
   await seedPosition(inLisbon, { lat: 38.72, lng: -9.14 });
   await seedPosition(inHamburg, { lat: 53.55, lng: 9.99 });
-  await phone.signIn(company.office.login);
-  await openTab(phone, 'Map');
+  await openMapAs(phone, company.office);
 
   const hamburgPin = getPins(phone).filter({ hasText: inHamburg.plate });
   await expect(getPins(phone).filter({ hasText: inLisbon.plate })).toBeInViewport();
@@ -36,8 +41,7 @@ test('a truck without a position is listed, and its first position arrives by po
   seedPosition,
 }) => {
   const consignment = await seedConsignment([startLoading]);
-  await phone.signIn(company.office.login);
-  await openTab(phone, 'Map');
+  await openMapAs(phone, company.office);
   await expect(getRow(phone, consignment.number)).toContainText('No position yet');
 
   await seedPosition(consignment);
@@ -56,9 +60,8 @@ test("a delayed position also shows its recording age, whatever the phone's cloc
   const consignment = await seedConsignment([startLoading]);
   await seedPosition(consignment, { recordedAt: new Date(Date.now() - 3 * HOUR_MS).toISOString() });
   await phone.page.clock.setSystemTime(Date.now() + 24 * HOUR_MS);
-  await phone.signIn(company.office.login);
 
-  await openTab(phone, 'Map');
+  await openMapAs(phone, company.office);
 
   await expect(getRow(phone, consignment.number)).toContainText('Recorded 3 hours ago');
 });
@@ -71,8 +74,7 @@ test('the age of a cached position keeps growing offline', async ({
 }) => {
   const consignment = await seedConsignment([startLoading]);
   await seedPosition(consignment);
-  await phone.signIn(company.office.login);
-  await openTab(phone, 'Map');
+  await openMapAs(phone, company.office);
   await expect(getRow(phone, consignment.number)).toContainText('Received');
 
   await phone.cutNetwork();
@@ -90,9 +92,8 @@ test('an Android build without a map key shows the list alone', async ({
   const consignment = await seedConsignment([startLoading]);
   await seedPosition(consignment);
   await phone.flip({ mapKey: false });
-  await phone.signIn(company.office.login);
 
-  await openTab(phone, 'Map');
+  await openMapAs(phone, company.office);
 
   await expect(getRow(phone, consignment.number)).toContainText(/Received.*39\.1511, -0\.4347/);
   await expect(getPins(phone)).toHaveCount(0);

@@ -99,6 +99,20 @@ test('a note over 1,000 characters is refused and its text is kept', async ({
   await expect(getNoteField(phone)).toHaveValue(oversizedText);
 });
 
+test('cancelling with unsaved text asks first and can resume editing', async ({
+  phone,
+  company,
+  seedConsignment,
+}) => {
+  await openThreadAs(phone, company.supervisor, await seedConsignment());
+  await tapButtons(phone, 'Add note');
+  await getNoteField(phone).fill(NOTE_TEXT);
+
+  await tapButtons(phone, 'Cancel', 'Keep editing');
+
+  await expect(getNoteField(phone)).toHaveValue(NOTE_TEXT);
+});
+
 test('a note written and edited offline survives a restart and is sent once', async ({
   phone,
   company,
