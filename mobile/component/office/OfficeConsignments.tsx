@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Consignment } from '@arriero/core/consignment/consignment';
-import type { ConsignmentFilter } from '@arriero/core/consignment/search';
 import { Button } from '@/component/common/Button';
 import { EmptyState } from '@/component/common/EmptyState';
 import { Screen } from '@/component/common/Screen';
@@ -16,13 +15,13 @@ import { SyncBadge } from '@/component/outbox/SyncBadge';
 import { useFormat } from '@/i18n/useFormat';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { startLiveUpdates } from '@/store/officeThunks';
-import { useSearchConsignmentsInfiniteQuery } from '@/store/officeSlice';
 import { selectLogin, selectProfile } from '@/store/sessionSlice';
 import { dotted } from '@/utils/dotted';
 import { useToday } from '@/utils/useNow';
 import { Filters } from './Filters';
 import { OfficeBanners } from './OfficeBanners';
 import { QueryFallback } from './QueryFallback';
+import { useConsignmentSearch } from './useConsignmentSearch';
 
 function OfficeCard({ consignment }: { consignment: Consignment }) {
   const { t } = useTranslation();
@@ -47,9 +46,7 @@ export function OfficeConsignments() {
   const today = useToday();
   const company = useAppSelector(selectProfile)?.company;
   const login = useAppSelector(selectLogin);
-  const [filter, setFilter] = useState<ConsignmentFilter>({});
-  const query = useSearchConsignmentsInfiniteQuery(filter);
-  const consignments = query.currentData?.pages.flatMap((page) => page.consignments);
+  const { query, filter, changeFilter, consignments, requestNextPage } = useConsignmentSearch();
 
   // This initial tab stays mounted, so its subscription serves every office screen.
   useEffect(() => {
@@ -64,7 +61,6 @@ export function OfficeConsignments() {
 
   function renderFooter() {
     if (!consignments) return <QueryFallback query={query} />;
-    // RTK Query ignores `fetchNextPage` during a refetch, and `onEndReached` does not fire again.
     if (query.hasNextPage) {
       return (
         <Button
@@ -78,7 +74,7 @@ export function OfficeConsignments() {
     if (consignments.length > 0) return undefined;
     return Object.values(filter).some(Boolean) ? (
       <EmptyState icon="filter" title={t('office.noMatch')}>
-        <Button label={t('office.filter.clear')} onPress={() => setFilter({})} />
+        <Button label={t('office.filter.clear')} onPress={() => changeFilter({})} />
       </EmptyState>
     ) : (
       <EmptyState icon="truck" title={t('office.empty')} message={t('office.emptyHint')} />
@@ -96,7 +92,7 @@ export function OfficeConsignments() {
         />
       }
     >
-      <Filters filter={filter} onChange={setFilter} />
+      <Filters filter={filter} onChange={changeFilter} />
       <CardList
         consignments={consignments ?? []}
         headingOf={formatHeading}
@@ -104,7 +100,7 @@ export function OfficeConsignments() {
         header={<OfficeBanners refreshFailed={query.isError} />}
         footer={renderFooter()}
         onRefresh={query.refetch}
-        onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+        onEndReached={requestNextPage}
       />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import type { Consignment } from '@arriero/core/consignment/consignment';
 import { LOADING, startLoading, UNLOADING } from '../../samples/consignments';
 import { createTestCompany } from '../../support/company';
@@ -16,6 +17,12 @@ const expectListed = (phone: Phone, expected: Consignment[]) =>
   expect(getRow(phone, /^\d{4}-\d{6}/)).toHaveText(
     expected.map(({ number }) => new RegExp(`^${number}`)),
   );
+
+const scrollToCard = (phone: Phone, consignment: Consignment) =>
+  expect(async () => {
+    await phone.page.mouse.wheel(0, 10_000);
+    await expect(getCard(phone, consignment)).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [0], timeout: 40_000 });
 
 async function selectFilter(phone: Phone, filterName: string, optionName: string) {
   await tapButtons(phone, filterName);
@@ -58,16 +65,27 @@ test('filters that match nothing can be cleared', async ({ phone, company, seedC
   await expectListed(phone, [consignment]);
 });
 
-test('scrolling to the end loads the next page', async ({ phone, company, seedConsignment }) => {
+test('the next page loads at the end of the list, also during a live refetch', async ({
+  phone,
+  company,
+  seedConsignment,
+}) => {
   const oldest = await seedConsignment([], { plannedDate: PAST_DATE });
   await Promise.all(Array.from({ length: PAGE_SIZE }, () => seedConsignment()));
+  const lastOfFirstPage = (await company.office.get('/consignments/search')).consignments.at(-1);
   await phone.signIn(company.office.login);
   await getRow(phone, 'Alzira').first().hover();
+  const pausedRefetches: Route[] = [];
+  await phone.page.route('**/consignments/search', (route) => pausedRefetches.push(route), {
+    times: 1,
+  });
+  await work(company.driver, oldest, [startLoading]);
+  await expect.poll(() => pausedRefetches.length).toBe(1);
 
-  await expect(async () => {
-    await phone.page.mouse.wheel(0, 10_000);
-    expect(await getCard(phone, oldest).count()).toBe(1);
-  }).toPass({ intervals: [200] });
+  await scrollToCard(phone, lastOfFirstPage);
+  await pausedRefetches[0].continue();
+
+  await scrollToCard(phone, oldest);
 });
 
 test('a delivery appears without a refresh', async ({ phone, company, seedConsignment }) => {
