@@ -1,3 +1,5 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { roleSchema } from '@arriero/core/accounts/account';
 import { statusSchema, type Consignment } from '@arriero/core/consignment/consignment';
@@ -5,14 +7,17 @@ import { isDomestic } from '@arriero/core/consignment/places';
 import { readPdf } from '@arriero/test/documents/readPdf';
 import { signIn } from '@arriero/test/support/client';
 import { startTestServer, type TestServer } from '@arriero/test/support/server';
-import { npmRun } from '@arriero/test/support/serverProcess';
 import logins from './logins.json';
 
 const OFFICE_EMAIL = 'oficina@ribera.example';
 
 let server: TestServer;
 
-const runSeed = () => npmRun(['seed'], { DATABASE_URL: server.database.url });
+const runSeed = () =>
+  promisify(execFile)('npm', ['run', 'seed'], {
+    cwd: import.meta.dirname,
+    env: { ...process.env, DATABASE_URL: server.database.url },
+  });
 const signInAs = (email: string) =>
   signIn(
     server.url,

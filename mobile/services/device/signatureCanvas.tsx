@@ -1,6 +1,6 @@
 import { base64 } from '@scure/base';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { useImperativeHandle, useRef, useState, type ComponentType, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ComponentType, type RefCallback } from 'react';
 import { View } from 'react-native';
 import type { SignatureViewProps, SignatureViewRef } from 'react-native-signature-canvas';
 import { colors } from '@/utils/colors';
@@ -11,7 +11,7 @@ export type Sheet = Pick<
   SignatureViewRef,
   'clearSignature' | 'fromData' | 'getData' | 'readSignature'
 >;
-export type SheetProps = SignatureViewProps & { ref: Ref<Sheet> };
+export type SheetProps = SignatureViewProps & { ref: RefCallback<Sheet> };
 
 interface Size {
   width: number;
@@ -108,7 +108,9 @@ export function signatureCanvasOn(SheetView: ComponentType<SheetProps>) {
         >
           <SheetView
             {...SHEET_OPTIONS}
-            ref={sheet}
+            ref={(handle) => {
+              sheet.current = handle;
+            }}
             penColor={penColor}
             onBegin={beginStroke}
             onEnd={() => sheet.current?.getData()}
