@@ -1,9 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
-import { watchCoverage } from './coverage';
+import { configureCoverageProbe, watchCoverage } from './coverage';
 
 function startWatching() {
   const onChange = jest.fn();
-  watchCoverage('https://arriero.example', onChange);
+  configureCoverageProbe('https://arriero.example');
+  watchCoverage(onChange);
   const [configuration] = jest.mocked(NetInfo.configure).mock.lastCall;
   const [emitState] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
   return { onChange, configuration, emitState };
@@ -32,4 +33,11 @@ test('reports known reachability and ignores the null of a pending probe', () =>
   const { onChange, emitState } = startWatching();
   for (const isInternetReachable of [false, null, true]) emitState({ isInternetReachable });
   expect(onChange.mock.calls).toEqual([[false], [true]]);
+});
+
+test('a second listener does not reconfigure NetInfo, which would drop the first', () => {
+  startWatching();
+  jest.mocked(NetInfo.configure).mockClear();
+  watchCoverage(jest.fn());
+  expect(NetInfo.configure).not.toHaveBeenCalled();
 });
