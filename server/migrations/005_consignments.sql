@@ -148,6 +148,14 @@ call isolate_by_company('search_key');
 create function month_of(day date) returns date language sql immutable
 return date_trunc('month', day::timestamp)::date;
 
+-- The months of a date range, latest first. It returns dates so that callers need no cast:
+-- under row-level security, a condition that casts a column is not used as an index condition.
+create function list_months(first_date date, last_date date)
+returns table (start date, next_start date) language sql immutable as $$
+  select month::date, (month + '1 month')::date
+  from generate_series(month_of(last_date)::timestamp, month_of(first_date), '-1 month') month
+$$;
+
 create view stored_consignment with (security_invoker) as
 select company_id, id, json_build_object(
   'terms', terms,

@@ -49,22 +49,25 @@ async function matchByKey(scope: CompanyScope, query: SearchQuery, key: string):
   const hitIfItPasses = filtered(scope, query)
     .where(sql<boolean>`(planned_date, ordinal) = (hit.planned_date, hit.ordinal)`)
     .limit(1);
+  // One driver has few of the hits. `is true` makes the planner hash the driver's ordinals once,
+  // which discards the other hits faster than a join or an index look-up for each.
+  const isOfDriver = query.driverId
+    ? sql`(ordinal in (select ordinal from ${filtered(scope, query)} candidates)) is true`
+    : sql`true`;
   const { rows } = await sql<Match>`
-    select page.* from generate_series(
-      (select month_of(max(planned_date))::timestamp from consignment where ${range}),
-      (select month_of(min(planned_date))::timestamp from consignment where ${range}),
-      '-1 month'
-    ) with ordinality as months (start, age), lateral (
+    select page.* from list_months(
+      (select min(planned_date) from consignment where ${range}),
+      (select max(planned_date) from consignment where ${range})
+    ) with ordinality as months (start, next_start, age), lateral (
       -- Skips the days with no row that passes the filters: all past months, for "in transit".
       select min(planned_date) as first_date, max(planned_date) as last_date
       from ${filtered(scope, query)} candidates
-      where planned_date >= months.start::date
-        and planned_date < (months.start + '1 month')::date
+      where planned_date >= months.start and planned_date < months.next_start
     ) bounds, lateral (
       select passed.* from (
         select distinct planned_date, ordinal from search_key
-        where ${range} and month = months.start::date and starts_with(key, ${key})
-          and planned_date between bounds.first_date and bounds.last_date
+        where ${range} and month = months.start and starts_with(key, ${key})
+          and planned_date between bounds.first_date and bounds.last_date and ${isOfDriver}
         order by planned_date desc, ordinal desc
       ) hit, lateral ${hitIfItPasses} passed
       order by hit.planned_date desc, hit.ordinal desc limit ${query.limit}
