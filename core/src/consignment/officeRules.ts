@@ -85,6 +85,7 @@ export function editConsignment(
   }
   const from = termsOf(consignment);
   if (sameContent(from, terms)) return change.finish();
+  if (from.trailerPlate !== terms.trailerPlate) change.unflag('trailer_differs');
   return finishRevision(
     change.set(terms).record('edited', { from, to: terms, reason }),
     consignment,

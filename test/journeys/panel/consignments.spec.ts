@@ -57,6 +57,21 @@ test('"Needs attention" lists a refused delivery until it is dealt with', async 
   await expect(panel.getByText('Nothing matches.')).toBeVisible();
 });
 
+test('correcting the trailer that a driver reported clears the flag', async ({
+  panel,
+  company,
+}) => {
+  const { id, number } = await work(company.driver, await company.createConsignment(), [
+    reserve({ reason: 'trailer_differs', foundValue: 'R 1111 BBB' }),
+  ]);
+  await openPath(panel, `consignments/${id}/edit`);
+  await fillFields(panel, { Trailer: 'R 1111 BBB' });
+  await getButton(panel, 'Save').click();
+
+  await expect(getPageTitle(panel)).toHaveText(number);
+  expect((await company.admin.get(`/consignments/${id}`)).flags).toEqual([]);
+});
+
 test('selecting a client fills in its place', async ({ panel, company }) => {
   await seedDirectory(company);
   await openPath(panel, 'consignments/new');
