@@ -23,7 +23,7 @@ interface Props<Row> {
 const KIND_CLASSES = {
   numeric: 'tabular-nums md:whitespace-nowrap md:text-right',
   nowrap: 'md:whitespace-nowrap',
-  wide: 'col-span-2',
+  wide: 'col-span-2 md:min-w-48',
 };
 const getCellClasses = (kind?: keyof typeof KIND_CLASSES) =>
   `md:px-2 md:py-2.5 ${kind ? KIND_CLASSES[kind] : ''}`;

@@ -44,7 +44,11 @@ export function InputFilter({ name, label, type, placeholder }: InputFilterProps
   const [value, setValue] = useFilter(name);
   const id = useId();
   return (
-    <div className={type === 'search' ? 'grow basis-full sm:basis-64' : 'w-36 max-sm:grow'}>
+    <div
+      className={
+        type === 'search' ? 'grow basis-full sm:basis-64 md:max-xl:basis-96' : 'w-36 max-sm:grow'
+      }
+    >
       <label htmlFor={id} className="control-label">
         {label}
       </label>

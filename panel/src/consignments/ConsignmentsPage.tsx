@@ -91,6 +91,15 @@ export function ConsignmentsPage() {
     label: format.status(value),
   }));
 
+  const importLink = <LinkButton to="/consignments/import">{t('imports.open')}</LinkButton>;
+
+  if (isUnfiltered && search.data?.pages[0]?.consignments.length === 0) {
+    return (
+      <Page title={t('consignments.title')} actions={importLink}>
+        <FirstSteps />
+      </Page>
+    );
+  }
   return (
     <Page
       title={t('consignments.title')}
@@ -104,7 +113,7 @@ export function ConsignmentsPage() {
           >
             {t('common.export')}
           </DownloadButton>
-          <LinkButton to="/consignments/import">{t('imports.open')}</LinkButton>
+          {importLink}
           <LinkButton to="/consignments/new" variant="primary">
             {t('consignments.new')}
           </LinkButton>
@@ -130,11 +139,9 @@ export function ConsignmentsPage() {
         <CheckFilter name="flagged" label={t('consignments.flagged')} />
       </Filters>
       <QueryResult query={search}>
-        {({ pages }) => {
-          const consignments = pages.flatMap((page) => page.consignments);
-          if (consignments.length === 0 && isUnfiltered) return <FirstSteps />;
-          return <ConsignmentTable consignments={consignments} />;
-        }}
+        {({ pages }) => (
+          <ConsignmentTable consignments={pages.flatMap((page) => page.consignments)} />
+        )}
       </QueryResult>
       <NextPageButton query={search} />
     </Page>

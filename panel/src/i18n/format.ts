@@ -33,7 +33,7 @@ function createFormatters(language: Language) {
     /** A server timestamp, converted to the browser's time zone. */
     localDateTime: (instant: string) => formatDateTime(toInstant(new Date(instant))),
     number: (value: number) => number.format(value),
-    kg: (value: number) => `${number.format(value)} kg`,
+    kg: (value: number) => `${number.format(value)}\u00A0kg`,
     status: (status: Status) => STATUS_LABELS[language][status],
     expenseType: (type: ExpenseType) => EXPENSE_TYPE_LABELS[language][type],
     money: (cents: number) => euros.format(cents / 100),

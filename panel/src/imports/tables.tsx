@@ -14,6 +14,7 @@ export function ProblemTable({ problems }: { problems: ImportProblem[] }) {
     { title: t('imports.value'), cell: ({ value }) => value },
     {
       title: t('imports.cause'),
+      kind: 'wide',
       cell: ({ cause, limit, otherRow }) => t(`problems.faults.${cause}`, { limit, otherRow }),
     },
   ];
@@ -29,6 +30,7 @@ export function PreviewTable({ rows }: { rows: ImportRow[] }) {
     ...useTripColumns<ImportRow>(({ driver }) => driver?.name),
     {
       title: t('consignments.goods'),
+      kind: 'wide',
       cell: ({ goodsLines }) =>
         goodsLines.map(({ description, packages, grossKg }, index) => (
           <TwoLineCell

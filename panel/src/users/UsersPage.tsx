@@ -14,7 +14,7 @@ export function UsersPage() {
   const { search } = useLocation();
 
   const columns: Column<UserRecord>[] = [
-    { title: t('fields.email'), cell: ({ email }) => email },
+    { title: t('fields.email'), cell: ({ email }) => email, kind: 'wide' },
     { title: t('users.role'), cell: ({ role }) => t(`users.roles.${role}`) },
     {
       title: t('fields.password'),

@@ -148,7 +148,7 @@ test('the consignment forms are accessible, with errors and the discard dialog',
 
 test('each step of an import is accessible', async ({ panel, company }) => {
   await seedDirectory(company);
-  await getLink(panel, 'Import').click();
+  await openPath(panel, 'consignments/import');
   await expect(getButton(panel, 'Choose a file')).toBeVisible();
   await expectAccessible(panel, 'import');
 

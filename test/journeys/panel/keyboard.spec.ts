@@ -29,6 +29,7 @@ test('a consignment can be created and assigned with the keyboard alone', async 
   company,
 }) => {
   await seedDirectory(company);
+  await company.createConsignment();
   await panel.reload();
   await tabTo(getButton(panel, 'Skip to content'));
   await panel.keyboard.press('Enter');

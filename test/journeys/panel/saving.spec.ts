@@ -108,7 +108,7 @@ test('an expired session asks for the password and keeps the form', async ({ pan
 });
 
 test('leaving a form with unsaved input asks first', async ({ panel }) => {
-  await getLink(panel, 'New consignment').click();
+  await getLink(panel, 'Create it').click();
   await fillFields(panel, { Description: 'Naranjas' });
 
   await getLink(panel, 'Clients').click();

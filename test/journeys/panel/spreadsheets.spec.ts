@@ -16,7 +16,7 @@ import { buildOrdersCsv, seedDirectory } from './seed';
 test.describe('import', () => {
   test.beforeEach(async ({ panel, company }) => {
     await seedDirectory(company);
-    await getLink(panel, 'Import').click();
+    await openPath(panel, 'consignments/import');
   });
 
   test('a problem is named by row, column and cause', async ({ panel }) => {
