@@ -38,9 +38,11 @@ export default {
   'GET /admin/company': { roles: ['admin'] },
   'PUT /admin/company': {
     roles: ['admin'],
-    sample: async ({ admin }) => ({
-      body: { ...(await admin.get('/admin/company')), name: randomUUID() },
-    }),
+    async sample({ admin }, caller) {
+      // An admin's edit must carry the version of that admin's own company.
+      const reader = caller.user.role === 'admin' ? caller : admin;
+      return { body: { ...(await reader.get('/admin/company')), name: randomUUID() } };
+    },
   },
   'GET /admin/users': { roles: ['admin'] },
   'POST /admin/users': { roles: ['admin'], sample: () => ({ body: newUser() }) },
