@@ -78,7 +78,8 @@ function timesHeld({ consignment, events }: Trip, step: Step): number {
     case 'arrival': {
       const { stop } = step.payload;
       const isRecorded = events.some((e) => e.action === 'arrived' && e.payload.stop === stop);
-      return Math.max(kept, Number(isRecorded));
+      // A delivery brings its own timeline, with no event for each arrival in it.
+      return Math.max(kept, Number(isRecorded || `arrived_${stop}` in consignment.timeline));
     }
   }
 }
