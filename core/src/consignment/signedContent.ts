@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id } from '../fields';
+import { hashContent } from '../hashing';
 import { consignmentSchema, type Consignment } from './consignment';
 import { reservationSchema, type Reservation } from './reservation';
 import type { Signature } from './signature';
@@ -30,3 +31,11 @@ export const reservationsAddedAfter = (
   signature: Signature,
 ): Reservation[] =>
   consignment.reservationEntries.filter((entry) => !signature.reservationIds.includes(entry.id));
+
+/** Compares hashes, not times, because the phone's and the server's clocks may disagree. */
+export function hasSignedCurrentTerms(consignment: Consignment, signature: Signature): boolean {
+  const reservations = signature.reservationIds.flatMap((reservationId) =>
+    consignment.reservationEntries.filter((entry) => entry.id === reservationId),
+  );
+  return hashContent({ ...signedContentOf(consignment), reservations }) === signature.contentHash;
+}

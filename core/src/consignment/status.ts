@@ -1,8 +1,8 @@
 import type { Requirement } from '../refusal';
 import { statusSchema, type Consignment, type Status } from './consignment';
 import type { Stop } from './places';
-import { signatureInBox, type SignerRole } from './signature';
-import { reservationsAddedAfter } from './signedContent';
+import { currentSignatures, signatureInBox, type Signature, type SignerRole } from './signature';
+import { hasSignedCurrentTerms, reservationsAddedAfter } from './signedContent';
 import type { Terms } from './terms';
 
 export const hasReached = (status: Status, milestone: Status): boolean =>
@@ -71,6 +71,21 @@ export function missingToAdvance(
   }
 }
 
+/** The consignee's signature, unless it predates a change of the unloading place. */
+export function findReceipt(consignment: Consignment): Signature | undefined {
+  const signature = currentSignatures(consignment)
+    .filter(({ role }) => role === 'consignee')
+    .at(-1);
+  const isRedirected = consignment.amendments.some(({ subject }) => subject === 'unloadPlace');
+  if (signature && isRedirected && !hasSignedCurrentTerms(consignment, signature)) return undefined;
+  return signature;
+}
+
+/** True from a "goods refused" reservation until the office acts on it or the goods are delivered. */
+export const hasOpenRefusal = ({ flags, reservationEntries }: Consignment): boolean =>
+  flags.includes('delivery_failed') &&
+  reservationEntries.some(({ reason }) => reason === 'goods_refused');
+
 export type NextAction = { kind: 'sign'; role: SignerRole } | { kind: 'advance'; to: Advance };
 
 /** The one thing that this driver should do now; null once the trip has ended. */
@@ -89,7 +104,7 @@ export function nextAction(consignment: Consignment, driverId: string): NextActi
         : { kind: 'sign', role: 'driver' };
     case 'in_transit': {
       if (!inBox('driver')) return { kind: 'sign', role: 'driver' };
-      const receipt = inBox('consignee');
+      const receipt = findReceipt(consignment);
       return receipt && reservationsAddedAfter(consignment, receipt).length === 0
         ? { kind: 'advance', to: 'delivered' }
         : { kind: 'sign', role: 'consignee' };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Consignment } from '@arriero/core/consignment/consignment';
 import { placeOf, type Stop } from '@arriero/core/consignment/places';
-import { nextStop } from '@arriero/core/consignment/status';
+import { findReceipt, nextStop } from '@arriero/core/consignment/status';
 import { Button } from '@/component/common/Button';
 import { ButtonRow } from '@/component/common/ButtonRow';
 import { NavigateRoundButton } from '@/component/navigation/NavigateRoundButton';
@@ -17,12 +17,12 @@ export function DriverStop({ consignment, stop }: { consignment: Consignment; st
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const record = useRecordStep();
-  const { status, timeline, signatures } = consignment;
+  const { status, timeline } = consignment;
   const { contactName, contactPhone } = placeOf(consignment, stop);
   const isNext = status !== 'draft' && nextStop(status) === stop;
   // Waiting time is billed from the arrival, so it cannot be recorded once work at the stop began.
   const hasWorkStarted =
-    stop === 'load' ? status !== 'assigned' : signatures.some(({ role }) => role === 'consignee');
+    stop === 'load' ? status !== 'assigned' : findReceipt(consignment) !== undefined;
   const canArrive = isNext && !hasWorkStarted && !timeline[`arrived_${stop}`];
 
   return (

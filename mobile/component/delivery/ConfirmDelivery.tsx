@@ -2,10 +2,11 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
-import { signatureInBox } from '@arriero/core/consignment/signature';
+import { findReceipt, hasOpenRefusal, nextAction } from '@arriero/core/consignment/status';
 import { Banner } from '@/component/common/Banner';
 import { Button } from '@/component/common/Button';
 import { Card } from '@/component/common/Card';
+import { ConfirmDialog } from '@/component/common/ConfirmDialog';
 import { Fact } from '@/component/common/Fact';
 import { Header } from '@/component/common/Header';
 import { Screen } from '@/component/common/Screen';
@@ -30,6 +31,7 @@ export function ConfirmDelivery({ route, navigation }: ScreenProps<'ConfirmDeliv
   const consignment = useAppSelector((state) => selectConsignment(state, consignmentId));
   const driver = useAppSelector(selectUser);
   const [phase, setPhase] = useState<'asking' | 'printing' | 'done'>('asking');
+  const [isRefusalDialogOpen, setRefusalDialogOpen] = useState(false);
 
   // Nothing can be added to the note, nor a second PDF begun, while the first is being made.
   usePreventRemove(phase === 'printing', () => {});
@@ -39,10 +41,18 @@ export function ConfirmDelivery({ route, navigation }: ScreenProps<'ConfirmDeliv
     navigation.replace('Delivered', { consignmentId });
   }, [phase, haptics, navigation, consignmentId]);
 
-  const signature = consignment && driver && signatureInBox(consignment, 'consignee', driver.id);
+  // A sync can cancel, redirect or deliver the consignment meanwhile. The detail screen says which.
+  const canDeliver =
+    consignment && driver && nextAction(consignment, driver.id)?.kind === 'advance';
+  const shouldClose = phase === 'asking' && !canDeliver;
+  useEffect(() => {
+    if (shouldClose) navigation.popTo('ConsignmentDetail', { consignmentId });
+  }, [shouldClose, navigation, consignmentId]);
+
+  const signature = consignment && findReceipt(consignment);
   if (!signature) return null;
 
-  async function confirm() {
+  async function confirmDelivery() {
     setPhase('printing');
     const isDone = await attempt(() => dispatch(deliver(consignmentId)).unwrap());
     setPhase(isDone ? 'done' : 'asking');
@@ -60,7 +70,15 @@ export function ConfirmDelivery({ route, navigation }: ScreenProps<'ConfirmDeliv
             disabled={phase !== 'asking'}
             onPress={signAgain}
           />
-          <Button variant="primary" icon="check" label={t('delivery.deliver')} onPress={confirm} />
+          <Button
+            variant="primary"
+            icon="check"
+            label={t('delivery.deliver')}
+            busy={phase !== 'asking'}
+            onPress={
+              hasOpenRefusal(consignment) ? () => setRefusalDialogOpen(true) : confirmDelivery
+            }
+          />
         </>
       }
     >
@@ -74,6 +92,17 @@ export function ConfirmDelivery({ route, navigation }: ScreenProps<'ConfirmDeliv
         <SignedSummary consignment={consignment} />
       </Card>
       <Banner icon="lock" message={t('delivery.final')} />
+      {isRefusalDialogOpen && (
+        <ConfirmDialog
+          icon="ban"
+          tone="stop"
+          title={t('delivery.goodsRefused.title')}
+          message={t('delivery.goodsRefused.message')}
+          onClose={() => setRefusalDialogOpen(false)}
+          confirmLabel={t('delivery.goodsRefused.confirm')}
+          onConfirm={confirmDelivery}
+        />
+      )}
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import {
   type ReservationReason,
 } from '@arriero/core/consignment/reservation';
 import type { SignerRole } from '@arriero/core/consignment/signature';
+import { findReceipt } from '@arriero/core/consignment/status';
 import type { ScreenProps } from '@/app/routes';
 import { useRecordStep } from '@/component/consignments/useRecordStep';
 import { useAppDispatch } from '@/store/hooks';
@@ -43,16 +44,15 @@ export function useReservationForm(consignment: Consignment, signer?: SignerRole
     setSaved(await record(dispatch(addReservation({ consignment, remark: withUnit(remark) })))),
   );
 
-  const moveOn = useEffectEvent(() => {
+  const openNextScreen = useEffectEvent(() => {
     const consignmentId = consignment.id;
-    const consigneeHasSigned = consignment.signatures.some(({ role }) => role === 'consignee');
     if (signer) navigation.goBack();
-    else if (consigneeHasSigned && !FAILED_DELIVERY_REASONS.includes(reason))
+    else if (findReceipt(consignment) && !FAILED_DELIVERY_REASONS.includes(reason))
       navigation.replace('SignaturePad', { consignmentId, role: 'consignee' });
     else navigation.popTo('ConsignmentDetail', { consignmentId });
   });
   useEffect(() => {
-    if (isSaved) moveOn();
+    if (isSaved) openNextScreen();
   }, [isSaved]);
 
   return {

@@ -6,7 +6,7 @@ import {
   signatureSchema,
   type SignerRole,
 } from '@arriero/core/consignment/signature';
-import { nextAction } from '@arriero/core/consignment/status';
+import { findReceipt, hasOpenRefusal, nextAction } from '@arriero/core/consignment/status';
 import type { User } from '@arriero/core/accounts/account';
 import type { ScreenProps } from '@/app/routes';
 import { useAttempt } from '@/component/common/useAttempt';
@@ -26,10 +26,11 @@ export function useSigning(consignment: Consignment, role: SignerRole, driver: U
   const pad = usePad();
   const [isSigned, setSigned] = useState(false);
 
-  const redone = signatureInBox(consignment, role, driver.id);
+  const previousSignature =
+    role === 'consignee' ? findReceipt(consignment) : signatureInBox(consignment, role, driver.id);
   const form = useSchemaForm(signerSchema, {
-    signerName: redone?.signerName ?? (role === 'driver' ? driver.name : ''),
-    signerIdDoc: redone?.signerIdDoc ?? '',
+    signerName: previousSignature?.signerName ?? (role === 'driver' ? driver.name : ''),
+    signerIdDoc: previousSignature?.signerIdDoc ?? '',
   });
 
   const signWith = (imageOf: () => Promise<SignatureImage | null>) =>
@@ -44,15 +45,15 @@ export function useSigning(consignment: Consignment, role: SignerRole, driver: U
     );
 
   // The driver's own box and the delivery follow at once. Any other signer may be miles away.
-  const moveOn = useEffectEvent(() => {
+  const openNextScreen = useEffectEvent(() => {
     const next = nextAction(consignment, driver.id);
     if (next?.kind === 'sign' && next.role === 'driver') navigation.setParams({ role: 'driver' });
-    else if (next?.kind === 'advance' && next.to === 'delivered')
+    else if (next?.kind === 'advance' && next.to === 'delivered' && !hasOpenRefusal(consignment))
       navigation.replace('ConfirmDelivery', { consignmentId: consignment.id });
     else navigation.goBack();
   });
   useEffect(() => {
-    if (isSigned) moveOn();
+    if (isSigned) openNextScreen();
   }, [isSigned]);
 
   const savedFileId = role === 'driver' ? driver.savedSignatureFileId : null;

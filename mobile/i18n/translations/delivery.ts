@@ -6,6 +6,11 @@ export const delivery = defineTexts({
     final: 'Once delivered, the e-CMR cannot be changed.',
     deliver: 'Deliver',
     failed: 'Not delivered.',
+    goodsRefused: {
+      title: 'The goods were refused',
+      message: 'Deliver only if the consignee has now accepted them. This cannot be undone.',
+      confirm: 'Accepted: deliver',
+    },
     signAgain: 'Sign again',
     saved: 'The e-CMR is saved on this phone. It will be sent when coverage returns.',
     sending: 'The e-CMR is saved on this phone. It has not reached the office yet.',
@@ -20,6 +25,11 @@ export const delivery = defineTexts({
     final: 'Una vez entregado, el e-CMR no se puede cambiar.',
     deliver: 'Entregar',
     failed: 'No entregado.',
+    goodsRefused: {
+      title: 'La mercancía fue rechazada',
+      message: 'Entrega solo si el destinatario ya la ha aceptado. No se puede deshacer.',
+      confirm: 'Aceptada: entregar',
+    },
     signAgain: 'Firmar de nuevo',
     saved: 'El e-CMR está guardado en este teléfono. Se enviará cuando haya cobertura.',
     sending: 'El e-CMR está guardado en este teléfono. Aún no ha llegado a la oficina.',

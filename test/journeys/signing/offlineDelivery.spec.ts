@@ -208,6 +208,22 @@ test('Deliver can be retried after the PDF could not be stored', async ({
   await waitForServerCopy(company, consignment, { status: 'delivered' });
 });
 
+test('a cancellation received on the confirmation screen returns to the consignment', async ({
+  phone,
+  company,
+  openSeededConsignment,
+}) => {
+  const consignment = await openSeededConsignment(LOADING);
+  await phone.cutNetwork();
+  await tapButtons(phone, 'Consignee signature');
+  await submitSignature(phone, 'Claire Morel');
+  await expect(getHeading(phone, 'Confirm delivery')).toBeVisible();
+
+  await decide(company.admin, consignment, 'cancel', { reason: 'Vuelve a origen' });
+  await phone.restoreNetwork();
+  await expect(getText(phone, 'Cancelled by office')).toBeVisible();
+});
+
 test('a relief driver signs and delivers offline, and the PDF has both drivers', async ({
   phone,
   company,

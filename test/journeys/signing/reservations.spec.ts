@@ -6,6 +6,7 @@ import {
   createNoiseJpeg,
   openCamera,
   sharePdf,
+  submitSignature,
   takePhoto,
   tapButtons,
   waitForServerCopy,
@@ -72,6 +73,44 @@ test('"Will not sign" closes the pad and leaves the consignment in transit, flag
     status: 'in_transit',
     flags: ['delivery_failed'],
     reservationEntries: [{ raisedBy: 'driver' }],
+  });
+});
+
+test.describe('refused goods', () => {
+  const REFUSED = [...LOADING, reserve({ reason: 'goods_refused', raisedBy: 'consignee' })];
+
+  test('are delivered only after an explicit confirmation', async ({
+    phone,
+    company,
+    openSeededConsignment,
+  }) => {
+    const consignment = await openSeededConsignment(REFUSED);
+    await tapButtons(phone, 'Consignee signature');
+    await submitSignature(phone, 'Claire Morel');
+    await expect(getText(phone, 'Not delivered.')).toBeVisible();
+
+    await tapButtons(phone, 'Deliver', 'Deliver');
+    await expect(getHeading(phone, 'The goods were refused')).toBeVisible();
+    await tapButtons(phone, 'Accepted: deliver');
+    await waitForServerCopy(company, consignment, { status: 'delivered' });
+  });
+
+  test('need a new consignee signature once redirected', async ({
+    phone,
+    company,
+    openSeededConsignment,
+  }) => {
+    const consignment = await openSeededConsignment([...REFUSED, sign('consignee')]);
+    await decide(company.admin, consignment, 'amend', {
+      unloadPlace: { address: '3 quai du Port', postcode: '38200', town: 'Vienne', country: 'FR' },
+      reason: 'Orden del cliente',
+    });
+
+    await tapButtons(phone, "I've arrived", 'Consignee signature');
+    await expect(getField(phone, 'Signer name')).toBeEmpty();
+    await submitSignature(phone, 'Luc Petit');
+    await tapButtons(phone, 'Deliver');
+    await waitForServerCopy(company, consignment, { status: 'delivered', unloadTown: 'Vienne' });
   });
 });
 
