@@ -32,7 +32,7 @@ export function ConsignmentCard({ consignment, onOpen, children, action }: Props
           {summary.route(consignment)}
         </Text>
         <Text>
-          {summary.goods(consignment)}
+          {summary.describeLoad(consignment)}
           <AdrSuffix goodsLines={consignment.goodsLines} />
         </Text>
         {children}

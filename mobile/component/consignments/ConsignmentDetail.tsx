@@ -32,6 +32,9 @@ function Detail({ consignment, driverId }: { consignment: Consignment; driverId:
   const isWithdrawn = useAppSelector((state) => selectIsWithdrawn(state, consignmentId));
   const next = isWithdrawn ? null : nextAction(consignment, driverId);
   const Stop = next ? DriverStop : StopCard;
+  // The next stop comes first, so that a small phone shows its buttons without scrolling.
+  const stops =
+    status === 'in_transit' ? (['unload', 'load'] as const) : (['load', 'unload'] as const);
   useKeepAwake(next !== null && isActive(status));
 
   const inspection = status !== 'draft' && (
@@ -54,8 +57,9 @@ function Detail({ consignment, driverId }: { consignment: Consignment; driverId:
       {next && status === 'draft' && <DraftNotice consignment={consignment} />}
       {next && <SigningNotices consignment={consignment} />}
       {next && <ControlDocumentNotice consignment={consignment} />}
-      <Stop consignment={consignment} stop="load" />
-      <Stop consignment={consignment} stop="unload" />
+      {stops.map((stop) => (
+        <Stop key={stop} consignment={consignment} stop={stop} />
+      ))}
       {instructions ? (
         <Banner icon="circle-info" title={t('detail.instructions')} message={instructions} />
       ) : null}

@@ -12,6 +12,7 @@ import {
 } from '@/store/historySlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectRevision } from '@/store/revisionsSlice';
+import { useToday } from '@/utils/useNow';
 import { CardList } from './CardList';
 import { ConsignmentCard } from './ConsignmentCard';
 import { HistoryEnd } from './HistoryEnd';
@@ -23,6 +24,7 @@ export function HistoryList() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const format = useFormat();
+  const currentYear = useToday().slice(0, 'YYYY'.length);
   const history = useAppSelector(selectHistory);
   const { loading, hasMore, failure } = useAppSelector(selectHistoryStatus);
   const revision = useAppSelector((state) => selectRevision(state, 'history'));
@@ -36,7 +38,9 @@ export function HistoryList() {
   return (
     <CardList
       consignments={history}
-      headingOf={({ plannedDate }) => format.day(plannedDate)}
+      headingOf={({ plannedDate }) =>
+        plannedDate.startsWith(currentYear) ? format.day(plannedDate) : format.date(plannedDate)
+      }
       renderCard={(consignment) => (
         <ConsignmentCard
           consignment={consignment}

@@ -34,10 +34,10 @@ export function useSummary() {
       : first;
   }
 
-  const goods = (load: Load) =>
+  const describeLoad = (load: Load) =>
     load.goodsLines.length > 0
       ? dotted(describeGoods(load), packages(load), weight(load))
       : describeGoods(load);
 
-  return { route, packages, weight, describeGoods, goods };
+  return { route, packages, weight, describeGoods, describeLoad };
 }

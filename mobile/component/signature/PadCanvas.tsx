@@ -25,7 +25,7 @@ export function PadCanvas({ pad: { canvasRef, ink, onStroke } }: { pad: Pad }) {
           </Text>
         )}
         {ink === 'refused' && (
-          <View className="w-64 max-w-full rounded-2xl bg-white py-2">
+          <View className="w-80 max-w-full rounded-2xl bg-white py-2">
             <FieldNote text={t('signature.noInk')} />
           </View>
         )}

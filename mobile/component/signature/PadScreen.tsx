@@ -15,6 +15,7 @@ interface Props {
   pad: Pad;
   /** Above the canvas, where the keyboard never covers them. */
   fields?: ReactNode;
+  belowCanvas?: ReactNode;
   /** Buttons beside Clear and Confirm. */
   actions?: ReactNode;
   isBusy?: boolean;
@@ -24,7 +25,16 @@ interface Props {
 }
 
 /** Laid out for landscape. A tablet may refuse to turn, so it also works upright. */
-export function PadScreen({ title, pad, fields, actions, isBusy, onConfirm, children }: Props) {
+export function PadScreen({
+  title,
+  pad,
+  fields,
+  belowCanvas,
+  actions,
+  isBusy,
+  onConfirm,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
@@ -45,6 +55,7 @@ export function PadScreen({ title, pad, fields, actions, isBusy, onConfirm, chil
         <View className="flex-[3] gap-2">
           {fields}
           <PadCanvas pad={pad} />
+          {belowCanvas}
         </View>
       </View>
       <View className={clsx('gap-2 p-2', isWide && 'flex-row')}>

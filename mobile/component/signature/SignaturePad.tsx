@@ -47,6 +47,16 @@ function SignatureBox({ consignment, role, driver }: Props) {
         isBusy={isBusy}
         onConfirm={signDrawn}
         fields={<SignerFields form={form} consignment={consignment} role={role} />}
+        belowCanvas={
+          signSaved && (
+            <Button
+              icon="signature"
+              label={t('signature.useSaved')}
+              busy={isBusy}
+              onPress={signSaved}
+            />
+          )
+        }
         actions={
           <>
             <Button
@@ -61,14 +71,6 @@ function SignatureBox({ consignment, role, driver }: Props) {
         <ScrollView persistentScrollbar contentContainerClassName="px-1">
           <SignedSummary consignment={consignment} />
         </ScrollView>
-        {signSaved && (
-          <Button
-            icon="signature"
-            label={t('signature.useSaved')}
-            busy={isBusy}
-            onPress={signSaved}
-          />
-        )}
       </PadScreen>
       {isReading ? <WholeNote consignment={consignment} onClose={() => setReading(false)} /> : null}
       <NoteChanged consignment={consignment} canInterrupt={!isBusy} />

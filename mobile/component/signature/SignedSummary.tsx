@@ -9,13 +9,19 @@ import { useSummary } from '@/component/consignments/useSummary';
 import { useLanguage } from '@/i18n/i18n';
 import { dotted } from '@/utils/dotted';
 
-/** Reservations precede the route: on a small phone the last lines are visible only by scrolling. */
+/** Reservations come first, so that a long goods description cannot scroll them out of view. */
 export function SignedSummary({ consignment }: { consignment: Consignment }) {
   const language = useLanguage();
   const summary = useSummary();
   const { reservationEntries, goodsLines } = consignment;
   return (
     <View className="gap-1">
+      {reservationEntries.map((entry) => (
+        <Text key={entry.id} size="small" weight="bold" color="stop">
+          <Icon name="triangle-exclamation" size={16} color="stop" />{' '}
+          {describeReservation(entry, language)}
+        </Text>
+      ))}
       <Text weight="bold">
         {summary.describeGoods(consignment)}
         <AdrSuffix goodsLines={goodsLines} />
@@ -26,12 +32,6 @@ export function SignedSummary({ consignment }: { consignment: Consignment }) {
           {WORDS.noReservations[language]}
         </Text>
       )}
-      {reservationEntries.map((entry) => (
-        <Text key={entry.id} size="small" weight="bold" color="stop">
-          <Icon name="triangle-exclamation" size={16} color="stop" />{' '}
-          {describeReservation(entry, language)}
-        </Text>
-      ))}
       <Text size="small">{summary.route(consignment)}</Text>
     </View>
   );

@@ -1,5 +1,6 @@
 import { readPdf } from '../../documents/readPdf';
-import { sign, startLoading } from '../../samples/consignments';
+import { LOADING, sign, startLoading } from '../../samples/consignments';
+import { SMALL_PHONE } from '../support/launchPhone';
 import { sharePdf, tapButtons, tapControl } from './actions';
 import { expect, test } from './fixtures';
 import { getButton, getImage, getRow, getText } from './locators';
@@ -39,4 +40,13 @@ test('the note shared offline before delivery has its status and the arrival tim
   const { text } = await readPdf(await sharePdf(phone));
   expect(text).toContain('LOADING · NOT DELIVERED');
   expect(text).toMatch(/Arrival: \d\d\/\d\d\/\d{4} \d\d:\d\d UTC\+0[12]:00/);
+});
+
+test('in transit, a small phone shows the unloading stop without scrolling', async ({
+  phone,
+  openSeededConsignment,
+}) => {
+  await phone.resize(SMALL_PHONE);
+  await openSeededConsignment(LOADING);
+  await expect(getButton(phone, "I've arrived")).toBeInViewport({ ratio: 1 });
 });
