@@ -33,7 +33,8 @@ export const recoverForm = createUserThunk('photos/recoverForm', async (_, tools
   const { cache } = tools.services;
   const form = await cache.get(FORM_BEHIND_CAMERA, waitingFormSchema);
   if (!form) return null;
-  const photoFileId = await storePhoto(await interruptedPhoto(), tools);
+  // The system may have cleared the camera's cache file too. The form is restored without it.
+  const photoFileId = await storePhoto(await interruptedPhoto(), tools).catch(() => null);
   await cache.remove(FORM_BEHIND_CAMERA);
   return { ...form, photoFileId };
 });
