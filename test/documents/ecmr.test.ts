@@ -82,7 +82,7 @@ test('an international note holds what CMR article 6 asks for, on one A4 page', 
     'Lote 27/004 26 palés Naranjas 22 400 kg',
     'Carriage charges 1 250,50 €',
     'Despacho en La Jonquera',
-    'Established in Alzira 07/01/2027',
+    'Established in Alzira 07/01/2027 · N.º 2027-000142',
     'notwithstanding any clause to the contrary',
     'agree to issue this note in electronic form',
   ]);

@@ -111,9 +111,13 @@ const particulars = ({ priceCents, contractReference, reference, specialPermit }
 ];
 
 /** The note is made out where the goods are loaded, on the day that it is first signed. */
-function issue({ loadTown, loadAddress, signatures, plannedDate }: Consignment) {
+function buildIssueBox({ number, loadTown, loadAddress, signatures, plannedDate }: Consignment) {
   const day = formatDay(signatures[0]?.signedAt ?? plannedDate);
-  return box(21, [{ value: loadTown || loadAddress, tone: 'strong' }, { value: day }]);
+  // This box shares a page with the signatures, and not every print service renders page footers.
+  return box(21, [
+    { value: loadTown || loadAddress, tone: 'strong' },
+    { value: `${day} · N.º ${number}` },
+  ]);
 }
 
 /** All that the e-CMR says. The PDF prints it, and a signer reads it on the pad. */
@@ -145,7 +149,7 @@ export function ecmrOf(consignment: Consignment) {
     agreement: box(16, [{ value: agreement, tone: 'fine' }]),
     particulars: particulars(consignment),
     law: box(20, [{ value: clause, tone: 'fine' }]),
-    issue: issue(consignment),
+    issue: buildIssueBox(consignment),
     signatureBoxes: signerRoleSchema.options.map((role) => signatureBox(consignment, role)),
   };
 }
