@@ -1,12 +1,13 @@
 import { describe, expect, test } from 'vitest';
 import { filesOfConsignment } from '@arriero/core/consignment/consignment';
+import { listExpenses } from '@/services/database/expenses';
 import { selectOpenConsignments } from '@/store/consignmentsSlice';
 import { selectUser } from '@/store/sessionSlice';
 import { saveSignature } from '@/store/sessionThunks';
-import { htmlPage, timeout } from '../fake-api/faults';
+import { htmlPage, lostReply, timeout } from '../fake-api/faults';
 import { digestOf } from '../samples/consignments';
 import { uniquePng } from '../support/files';
-import { LOAD, perform, reserve, sign, UNLOAD } from './driving';
+import { addExpense, LOAD, perform, reserve, sign, UNLOAD } from './driving';
 import { driverWithJob, haulierOnFake } from './haulier';
 import { TestPhone } from './phone';
 import { isPull, isPush } from './requests';
@@ -60,6 +61,27 @@ test('a pull does not overwrite unsent work', async () => {
   await phone.sync();
 
   expect(phone.shown(id)).toMatchObject({ status: 'in_transit', signatures, plate: '9999 ZZZ' });
+});
+
+test('a page that arrives late does not bring back a deleted expense', async () => {
+  const { api, phone } = await driverWithJob();
+  let releasePage = () => {};
+  const pageReleased = new Promise<void>((resolve) => (releasePage = resolve));
+  api.fail(
+    (deliver) => deliver().finally(() => pageReleased),
+    (request) => Boolean(request.query?.wait),
+  );
+  phone.isForeground = true;
+  await phone.prompt();
+  api.fail(lostReply, isPush);
+  const expense = await addExpense(phone);
+  api.fail(timeout, isPull);
+  await phone.finish(phone.services.work.deleteExpense(expense.id));
+
+  releasePage();
+  await phone.idle();
+
+  expect(await phone.services.database.read(listExpenses)).toEqual([]);
 });
 
 describe.each([

@@ -37,7 +37,8 @@ async function givesWay(tx: Transaction, recordId: string, value: object, newId:
   if (!unsent) {
     // Lost in a restore, or replaced from another phone: the server knows which by the items' ids.
     if (afterReset) await resendLastWrite(tx, recordId);
-    return true;
+    // A deletion is final, so a page that still has the record was read before it.
+    return mine.op !== 'delete';
   }
   // If only its reply was lost, a replay would change nothing and leave the two apart for good.
   if (unsent.dispatched && !unsent.refusal) await queueItem(tx, { ...mine, id: newId() });
