@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { COUNTRIES } from '@arriero/core/directory/countries';
+import { ROAD_COUNTRIES } from '@arriero/core/roadCountries';
 import { isDoubtfulTaxId } from '@arriero/server/directory/taxIds';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
@@ -67,7 +67,7 @@ test.each([
 test('no text in any country breaks the tax id check', () => {
   const taxIds = fc.oneof(fc.string(), fc.stringMatching(/^[A-Z]{0,3}\d{0,14}[A-Z]?$/));
   fc.assert(
-    fc.property(taxIds, fc.constantFrom(...COUNTRIES), (taxId, country) => {
+    fc.property(taxIds, fc.constantFrom(...ROAD_COUNTRIES), (taxId, country) => {
       expect(isDoubtfulTaxId(taxId, country)).toBeTypeOf('boolean');
     }),
     { seed: 1, numRuns: 20_000 },

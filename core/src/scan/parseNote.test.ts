@@ -127,6 +127,16 @@ describe('a plain note', () => {
     ['Enlèvement : 40210 Labouheyre', { postcode: '40210', town: 'Labouheyre' }],
     ['Carga: 08/01/2027 07:30\nOrigen: Alzira', { town: 'Alzira' }],
     ['Carga: Alzira', { town: 'Alzira' }],
+    ['Origen: Andorra (Teruel)', { town: 'Andorra', country: 'ES' }],
+    ['Origen: Encamp, Andorra', { town: 'Encamp', country: 'AD' }],
+    ['Origen: Níjar (AL)', { town: 'Níjar' }],
+    ['Origen: Calle Mayor, SN, Onda', { address: 'Calle Mayor, SN', town: 'Onda' }],
+    ['Origen: Torre-Pacheco (E) 07.01.2027', { town: 'Torre-Pacheco', country: 'ES' }],
+    ['Origen: 69007 Lyon (F)', { postcode: '69007', town: 'Lyon', country: 'FR' }],
+    [
+      'Origen: 12200 Onda, Calle Mayor 5, B',
+      { address: 'Calle Mayor 5', postcode: '12200', town: 'Onda' },
+    ],
   ])('gives the loading place of %j', (text, expected) => {
     expect(parseText(text).fields.load).toEqual(expected);
   });
@@ -146,6 +156,20 @@ describe('a plain note', () => {
   it('does not read a label and the start of its value as a longer label', () => {
     const text = 'Remitente: Acme\nDirección: Ctra. Rute km 1,5, 14900 Lucena';
     expect(parseText(text).fields.shipper?.address).toBe('Ctra. Rute km 1,5');
+  });
+
+  it.each(['Ídem', 'el mismo', 'Same as above'])(
+    "reads the place %j as its party's address",
+    (text) => {
+      const { load } = parseText(
+        `Remitente: Acme S.L., Calle Mayor 5, Onda\nOrigen: ${text}`,
+      ).fields;
+      expect(load).toEqual({ address: 'Calle Mayor 5', town: 'Onda' });
+    },
+  );
+
+  it('does not read the second word of a plate label as part of the plate', () => {
+    expect(parseText('Truck reg 8890 HGF').fields.plate).toBe('8890 HGF');
   });
 
   it('prefers the loading date to other dates', () => {
@@ -180,6 +204,7 @@ describe('confidence', () => {
     ['Remitente: Acme\nCIF: B12345675', 'shipper.taxId'],
     ['Remitente: Fru7as Sur', 'shipper.name'],
     ['Peso bruto: 224.000 kg', 'goods.0.grossKg'],
+    ['Peso bruto: 39.860 kg\nTara: 14.200 kg\nPeso neto: 25.660 kg', 'goods.0.grossKg'],
     ['Matrícula: 48Z1 MKD', 'plate'],
   ])('is low in %j for %s', (text, path) => {
     expect(doubtfulFields(parseText(text))).toEqual([path]);

@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import type { Address } from '../consignment/places';
+import type { Party } from '../consignment/terms';
 import { fold } from '../typed/fold';
 import { boxesAbout, boxesOf, type Box } from './layout/boxes';
 import type { TextLine } from './layout/page';
@@ -36,13 +37,25 @@ function compare(party: Readings<Address>, place: Readings<Address>): void {
   }
 }
 
+/** Written in a place's box to mean the party's own address. */
+const SAME_AS_PARTY = /^(idem|ditto|el mismo|la misma|le meme|same)\b/;
+
 /** One end of the trip. `either` is a label such as "From", which may name its party or its place. */
-function readEnd(boxes: Box[], partyTopics: Topic[], placeTopic: Topic, either: Topic) {
+function readEnd(
+  boxes: Box[],
+  partyTopics: Topic[],
+  placeTopic: Topic,
+  either: Topic,
+): [Readings<Party>, Readings<Address>] {
   const namesParty = boxesAbout(boxes, ...partyTopics).length > 0;
   const party = readParty(boxes, ...(namesParty ? partyTopics : [either]));
   const place = readPlace(boxes, placeTopic, ...(namesParty ? [either] : []));
+  if (SAME_AS_PARTY.test(fold(place.town?.value ?? ''))) {
+    const { address, postcode, town, country } = party;
+    return [party, { address, postcode, town, country }];
+  }
   compare(party, place);
-  return [party, place] as const;
+  return [party, place];
 }
 
 /** Reads a CMR form or a plain "label: value" note, in Spanish, English or French. */

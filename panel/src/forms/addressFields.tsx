@@ -1,5 +1,6 @@
 import { formatCoordinates, parseCoordinates } from '@arriero/core/directory/coordinates';
-import { COUNTRIES, countryName } from '@arriero/core/directory/countries';
+import { countryName } from '@arriero/core/directory/countries';
+import { ROAD_COUNTRIES } from '@arriero/core/roadCountries';
 import { useMemo, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ function CountryField(props: FieldProps) {
   const selected: string = useWatch({ name: props.name });
   const options = useMemo(
     () =>
-      [...new Set(['', selected, ...COUNTRIES])]
+      [...new Set(['', selected, ...ROAD_COUNTRIES])]
         .map((value) => ({ value, label: value && countryName(value, language) }))
         .sort((left, right) => left.label.localeCompare(right.label, language)),
     [selected, language],

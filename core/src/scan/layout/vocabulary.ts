@@ -133,7 +133,7 @@ export const TOPICS = {
   },
   plate: {
     anywhere: `matrícula, matrículas, nº plate, licence plate, vehicle registration, immatriculation,
-      nº d'immatriculation`,
+      nº d'immatriculation, vehicle reg, truck reg, truck registration, truck plate`,
     alone: `vehículo, tractora, cabeza tractora, camión, vehicle, truck, lorry, tractor, plate, plates,
       registration, reg, véhicule, tracteur, immat, plaque, Kennzeichen`,
   },

@@ -24,6 +24,11 @@ const POSTAL_PREFIXES: Record<string, string> = {
   P: 'PT',
 };
 
+/** Abbreviations of Spanish provinces that are also country codes: "Níjar (AL)" is not in Albania. */
+const PROVINCE_CODE = /^(AL|BA|GI|GR|HU|LU|MA|SE)$/;
+/** "Sin número", which is also Senegal's code. */
+const NO_HOUSE_NUMBER = 'SN';
+
 const BRITISH_POSTCODE = /\b()([A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2})\b/;
 /** The surest forms first: four figures could also be a house number. */
 const POSTCODES = [
@@ -45,13 +50,27 @@ export const segmentsOf = (text: string): string[] =>
     .map((segment) => segment.replace('\0', ',').replace(/^[\s.:–—/-]+|[\s:–—/-]+$/g, ''))
     .filter(Boolean);
 
+/** The country that `text` names, given the segments around the one that it ends. */
+function findCountry(text: string, segments: string[], index: number): string | undefined {
+  if (text === NO_HOUSE_NUMBER || PROVINCE_CODE.test(text)) return undefined;
+  const [previous, next] = [segments[index - 1], segments[index + 1]];
+  // A single letter is a country after a town, as in "Murcia (E)", and a door after a street.
+  const followsTown = previous && !isStreet(previous.replace(/^\d{4,5} /, ''));
+  if (followsTown && !next && text === segments[index] && /^[A-Z]$/.test(text)) {
+    return POSTAL_PREFIXES[text];
+  }
+  const code = countryCode(text);
+  // "Andorra (Teruel)" is a Spanish town.
+  return code !== 'ES' && next && isProvince(next) ? undefined : code;
+}
+
 /** Takes the country out, whether it stands alone or ends the town's segment. */
 function takeCountry(segments: string[]): { country?: string; rest: string[] } {
   for (const [index, segment] of [...segments.entries()].reverse()) {
     const words = segment.replace(/\.$/, '').split(' ');
     for (let start = Math.max(0, words.length - 3); start < words.length; start++) {
       const before = words.slice(0, start).join(' ');
-      const country = countryCode(words.slice(start).join(' '));
+      const country = findCountry(words.slice(start).join(' '), segments, index);
       const namesStreet =
         /\b(de|del|of|du)$/i.test(before) ||
         (before && index < segments.length - 1 && !/\d{4}/.test(before)) ||
@@ -121,7 +140,7 @@ function splitOffProvince(segment: string): string[] {
 /** An address from its segments, in the order that they are written. */
 export function readAddress(segments: string[]): Readings<Address> {
   const { country, rest: postal } = takeCountry(segments);
-  const rest = postal.flatMap(splitOffProvince);
+  const rest = postal.filter((segment) => !PROVINCE_CODE.test(segment)).flatMap(splitOffProvince);
   const { street, town, postcode, postalCountry } = splitAtPostcode(rest) ?? splitAtTown(rest);
   const address = street.join(', ');
   const implied = postalCountry ?? ([...rest, town ?? ''].some(isProvince) ? 'ES' : undefined);

@@ -65,8 +65,20 @@ export function readGoods(boxes: Box[]): GoodsReadings[] {
       lines.splice(-1, 1, merge(last, row));
     } else lines.push(row);
   }
-  return joinLeftovers(lines).slice(0, LIMITS.goodsLines);
+  const goods = joinLeftovers(lines).slice(0, LIMITS.goodsLines);
+  return hasTare(boxes) ? goods.map(markWeightDoubtful) : goods;
 }
+
+/** On a weighbridge ticket, which states a tare, the gross weight includes the vehicle. */
+const hasTare = (boxes: Box[]) =>
+  boxesAbout(boxes, 'otherColumn').some(
+    ({ label, entries }) => /\btar[ae]\b/i.test(label) && entries.length > 0,
+  );
+
+const markWeightDoubtful = (line: GoodsReadings): GoodsReadings => ({
+  ...line,
+  grossKg: line.grossKg && doubtful(line.grossKg.value),
+});
 
 /** A description with no figures continues the line above; figures with none are its totals. */
 function joinLeftovers(lines: GoodsReadings[]): GoodsReadings[] {

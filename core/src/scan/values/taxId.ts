@@ -1,4 +1,4 @@
-import { ROAD_COUNTRIES } from '../countries';
+import { ROAD_COUNTRIES } from '../../roadCountries';
 import { asFigures, doubtful, likelyIf, verified, type Reading } from './reading';
 
 const LABEL = String.raw`\b(?:N[º°] ?)?(?:[CN]\.? ?I\.? ?F|DNI|NIPC?|VAT|TVA|IVA|SIRE[NT])\b\.?(?: (?:No|N[º°]|Reg|number|ID)\b\.?)*[\s:]*`;
