@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { Consignment } from '@arriero/core/consignment/consignment';
 import { partyOf } from '@arriero/core/consignment/terms';
 import type { Draft } from '@arriero/core/scan/draft/form';
@@ -35,10 +36,26 @@ export const loadDirectory = createUserThunk('scan/loadDirectory', (_, { service
   services.database.read(readDirectory),
 );
 
+/** The form values that were read with low confidence, by field path. */
+const doubtfulValuesSchema = z.record(z.string(), z.string());
+export type DoubtfulValues = z.infer<typeof doubtfulValuesSchema>;
+
+const getDoubtfulValuesKey = (consignmentId: string) => `scan/doubtfulValues/${consignmentId}`;
+
+/** Resolves to null for a draft that is unsaved, or was scanned on another phone. */
+export const loadDoubtfulValues = createUserThunk(
+  'scan/loadDoubtfulValues',
+  async (consignmentId: string | null, { services }) =>
+    consignmentId
+      ? services.cache.get(getDoubtfulValuesKey(consignmentId), doubtfulValuesSchema)
+      : null,
+);
+
 interface SaveDraftRequest {
   /** The draft as last saved, or the scan from which to create one. */
   source: Consignment | ScannedNote;
   draft: Draft;
+  doubtfulValues: DoubtfulValues;
   /** With `assigned`, an incomplete draft is refused and nothing is written. */
   status: 'draft' | 'assigned';
 }
@@ -46,7 +63,7 @@ interface SaveDraftRequest {
 /** Resolves to the consignment's id. */
 export const saveDraft = createUserThunk(
   'scan/saveDraft',
-  async ({ source, draft, status }: SaveDraftRequest, { services, runtime }) => {
+  async ({ source, draft, doubtfulValues, status }: SaveDraftRequest, { services, runtime }) => {
     const profile = await services.database.read(readProfile);
     if (!profile) throw new Unreachable('The profile has not been pulled yet');
     const terms = termsOfDraft(draft, {
@@ -56,7 +73,15 @@ export const saveDraft = createUserThunk(
       newId: runtime.newId,
     });
     const steps = buildDraftSteps(source, terms, status, toInstant(runtime.now()), runtime.newId);
+    const { consignmentId } = steps[0].payload;
+    // Written first: an error after `recordSteps` would lead to a retry that duplicates the draft.
+    if (status === 'draft' && 'recognition' in source) {
+      await services.cache.set(getDoubtfulValuesKey(consignmentId), doubtfulValues);
+    }
     await services.work.recordSteps(steps);
-    return steps[0].payload.consignmentId;
+    if (status === 'assigned' && 'id' in source) {
+      await services.cache.remove(getDoubtfulValuesKey(consignmentId));
+    }
+    return consignmentId;
   },
 );

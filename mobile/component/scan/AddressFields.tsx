@@ -25,14 +25,18 @@ function listCountryOptions(selectedCode: string, language: Language) {
 interface Props {
   name: 'shipper' | 'consignee' | 'load' | 'unload';
   isRequired?: boolean;
+  /** Shown, with a warning, while the country is blank. Without it, a blank country is an option. */
+  defaultCountry?: string;
 }
 
-export function AddressFields({ name, isRequired }: Props) {
+export function AddressFields({ name, isRequired, defaultCountry }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { form, getWarning } = useDraftContext();
   const { field: countryField } = useController({ control: form.control, name: `${name}.country` });
-  const country = countryField.value ?? '';
+  const country = countryField.value || defaultCountry || '';
+  const isDefaultCountry = !countryField.value && country !== '';
+  const blankOptions = defaultCountry ? [] : [{ value: '', title: t('scan.noCountry') }];
   const countryOptions = useMemo(() => listCountryOptions(country, language), [country, language]);
 
   return (
@@ -43,6 +47,7 @@ export function AddressFields({ name, isRequired }: Props) {
         isRequired={isRequired}
         autoCapitalize="words"
       />
+      <DraftField name={`${name}.town`} label={t('scan.town')} autoCapitalize="words" />
       <View className="flex-row gap-2">
         <DraftField
           name={`${name}.postcode`}
@@ -50,20 +55,18 @@ export function AddressFields({ name, isRequired }: Props) {
           autoCapitalize="characters"
           className="w-[42%]"
         />
-        <DraftField
-          name={`${name}.town`}
-          label={t('scan.town')}
-          autoCapitalize="words"
-          className="flex-1"
-        />
+        <View className="flex-1">
+          <SelectField
+            title={t('scan.country')}
+            selected={country}
+            options={[...blankOptions, ...countryOptions]}
+            warning={
+              isDefaultCountry ? t('scan.checkField') : getWarning(countryField.name, country)
+            }
+            onSelect={countryField.onChange}
+          />
+        </View>
       </View>
-      <SelectField
-        title={t('scan.country')}
-        selected={country}
-        options={[{ value: '', title: t('scan.noCountry') }, ...countryOptions]}
-        warning={getWarning(countryField.name, country)}
-        onSelect={countryField.onChange}
-      />
     </>
   );
 }

@@ -30,14 +30,14 @@ function DraftEditor({ source }: { source: Consignment | ScannedNote }) {
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
   const context = useDraftForm(source);
-  const { form, getWarning } = context;
+  const { form, doubtfulValues, getWarning } = context;
   const [savedId, setSavedId] = useState<string | null>(null);
   const hasUnsavedInput = form.formState.isDirty || 'recognition' in source;
 
   const createSubmitHandler = (status: 'draft' | 'assigned') =>
     form.handleSubmit((draft) =>
       attempt(async () =>
-        setSavedId(await dispatch(saveDraft({ source, draft, status })).unwrap()),
+        setSavedId(await dispatch(saveDraft({ source, draft, doubtfulValues, status })).unwrap()),
       ),
     );
 

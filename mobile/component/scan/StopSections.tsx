@@ -5,7 +5,7 @@ import { formatAddress, type Address, type Stop } from '@arriero/core/consignmen
 import type { Client } from '@arriero/core/directory/records';
 import { addressValues, partyValues } from '@arriero/core/scan/draft/form';
 import { mayBeAt, suggestClients } from '@arriero/core/scan/draft/suggestions';
-import { PARTY_AT } from '@arriero/core/scan/draft/terms';
+import { getDefaultStopCountry, PARTY_AT } from '@arriero/core/scan/draft/terms';
 import { Button } from '@/component/common/Button';
 import { Section } from '@/component/common/Section';
 import { AddressFields } from './AddressFields';
@@ -33,7 +33,10 @@ export function StopSections({ stop }: { stop: Stop }) {
   }
 
   function selectClient(client: Client) {
-    if (mayBeAt(place, client)) setPlace(client);
+    const previousClient = directory.clients.find(({ id }) => id === clientId);
+    const isPreviousAddress =
+      previousClient && formatAddress(previousClient) === formatAddress(addressValues(place));
+    if (isPreviousAddress || mayBeAt(place, client)) setPlace(client);
     form.setValue(role, partyValues(client, client.id), { shouldDirty: true });
   }
 
@@ -68,7 +71,7 @@ export function StopSections({ stop }: { stop: Stop }) {
             onPress={() => setPlace(party)}
           />
         )}
-        <AddressFields name={stop} isRequired />
+        <AddressFields name={stop} isRequired defaultCountry={getDefaultStopCountry(party)} />
       </Section>
     </>
   );

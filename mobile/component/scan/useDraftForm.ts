@@ -4,18 +4,17 @@ import type { Consignment } from '@arriero/core/consignment/consignment';
 import { draftFormSchema, formOfNote, formOfTerms } from '@arriero/core/scan/draft/form';
 import { doubtfulFields, type ScannedNote } from '@arriero/core/scan/recognition';
 import { useLanguage } from '@/i18n/i18n';
-import { loadDirectory } from '@/store/scanThunks';
+import { loadDirectory, loadDoubtfulValues, type DoubtfulValues } from '@/store/scanThunks';
 import { useLoaded } from '@/store/useLoaded';
 import { useToday } from '@/utils/useNow';
 import { useSchemaForm } from '@/utils/useSchemaForm';
-import type { DraftContextValue } from './DraftContext';
 
 const EMPTY_DIRECTORY = { clients: [], vehicles: [] };
 
 /** A goods line's index changes when an earlier line is removed. */
 const removeIndex = (path: string) => path.replace(/\.\d+\./, '.');
 
-export function useDraftForm(source: Consignment | ScannedNote): DraftContextValue {
+export function useDraftForm(source: Consignment | ScannedNote) {
   const { t } = useTranslation();
   const language = useLanguage();
   const today = useToday();
@@ -25,7 +24,12 @@ export function useDraftForm(source: Consignment | ScannedNote): DraftContextVal
   const initialValues = isScan
     ? formOfNote(source.recognition.fields, today, language)
     : formOfTerms(source, language);
-  const lowConfidencePaths = isScan ? doubtfulFields(source.recognition) : [];
+  const { value: savedDoubtfulValues } = useLoaded(loadDoubtfulValues, isScan ? null : source.id);
+  const doubtfulValues: DoubtfulValues = isScan
+    ? Object.fromEntries(
+        doubtfulFields(source.recognition).map((path) => [path, get(initialValues, path)]),
+      )
+    : (savedDoubtfulValues ?? {});
   const schema = draftFormSchema({
     packages: () => t('scan.goods.packagesError'),
     grossKg: (problem) => t(`scan.goods.weightErrors.${problem}`),
@@ -33,12 +37,11 @@ export function useDraftForm(source: Consignment | ScannedNote): DraftContextVal
   const form = useSchemaForm(schema, initialValues);
 
   function getWarning(path: string, value: string) {
-    const isLowConfidence = lowConfidencePaths.some(
-      (readPath) =>
-        removeIndex(readPath) === removeIndex(path) && get(initialValues, readPath) === value,
+    const isLowConfidence = Object.entries(doubtfulValues).some(
+      ([readPath, readValue]) => removeIndex(readPath) === removeIndex(path) && readValue === value,
     );
     return isLowConfidence ? t('scan.checkField') : undefined;
   }
 
-  return { form, directory, getWarning };
+  return { form, directory, doubtfulValues, getWarning };
 }

@@ -131,6 +131,72 @@ test('a note scanned, signed and delivered offline syncs whole', async ({
   }
 });
 
+test('a domestic note scanned offline warns that its DeCA is unpublished until it syncs', async ({
+  browser,
+  phone,
+  company,
+}) => {
+  const warning = getText(phone, 'The DeCA is not published yet.');
+  const noteWithoutCountry = NOTE_TEXT.replace('09001 Burgos', 'Aranda de Duero');
+  await openScan(phone, company);
+  await phone.cutNetwork();
+  await choosePhoto(phone, 'Choose from library', await renderPhoto(browser, noteWithoutCountry));
+  await getField(phone, 'Load address').fill('Muelle 3', OCR_TIMEOUT);
+
+  await tapButtons(phone, 'Confirm');
+  await expect(getButton(phone, 'Start loading')).toBeVisible();
+  await expect(warning).toBeVisible();
+
+  await phone.restoreNetwork();
+  await expect(warning).toBeHidden();
+  expect(await listServerConsignments(company)).toMatchObject([{ decaUrl: expect.any(String) }]);
+});
+
+test("selecting another client replaces the previous client's address and coordinates", async ({
+  browser,
+  phone,
+  company,
+}) => {
+  await createDirectory(company);
+  await company.admin.post('/admin/clients', {
+    kind: 'shipper',
+    name: 'Azulejos Mijares',
+    address: 'Camino Real 2',
+    town: 'Onda',
+    country: 'ES',
+    lat: 39.9625,
+    lng: -0.2604,
+  });
+  await openScan(phone, company);
+  await choosePhoto(phone, 'Choose from library', await renderPhoto(browser, NOTE_TEXT));
+  await expect(getText(phone, 'Known clients')).toBeVisible(OCR_TIMEOUT);
+  await tapButtons(phone, /Cítricos del Júcar.*Use/);
+
+  await getField(phone, 'Shipper name').fill('Azulejos');
+  await tapButtons(phone, /Azulejos Mijares.*Use/, 'Confirm');
+
+  await expect
+    .poll(() => listServerConsignments(company))
+    .toMatchObject([{ loadAddress: 'Camino Real 2', loadLat: 39.9625 }]);
+});
+
+test('a low-confidence field is still marked when its draft is reopened', async ({
+  browser,
+  phone,
+  company,
+}) => {
+  const noteWithCountries = NOTE_TEXT.replace('Alzira', 'Alzira (Valencia)');
+  const marks = phone.page.getByRole('alert').filter({ hasText: 'Check this' });
+  await openScan(phone, company);
+  await choosePhoto(phone, 'Choose from library', await renderPhoto(browser, noteWithCountries));
+  await expect(marks).toHaveCount(1, OCR_TIMEOUT);
+
+  await tapButtons(phone, 'Save draft', 'Complete the draft');
+
+  await expect(getText(phone, 'Fill in what is missing')).toBeVisible();
+  await expect(marks).toHaveCount(1);
+});
+
 test('a note photographed sideways is read', async ({ browser, phone, company }) => {
   await openScan(phone, company);
 

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { isDomestic } from '../../consignment/places';
 import { clientSchema, vehicleSchema } from '../../directory/records';
 import { addressValues, draftFormSchema, formOfNote, formOfTerms, partyValues } from './form';
 import { suggestClients, suggestVehicles } from './suggestions';
-import { termsOfDraft } from './terms';
+import { fillStopCountries, termsOfDraft } from './terms';
 
 const recordFields = { companyId: randomUUID(), archived: false, version: 1 };
 const client = clientSchema.parse({
@@ -76,5 +77,22 @@ describe('the terms of a draft', () => {
     const saved = buildTerms({ ...selectedClient, goods });
     const reopened = schema.parse(formOfTerms(saved, 'es'));
     expect(termsOfDraft(reopened, { ...context, saved })).toEqual(saved);
+  });
+});
+
+describe('fillStopCountries', () => {
+  const frenchConsignee = { consignee: partyValues({ country: 'FR' }) };
+
+  it('makes terms that state no country domestic', () => {
+    expect(isDomestic(fillStopCountries(buildTerms({})))).toBe(true);
+  });
+
+  it("defaults a stop's country to its party's", () => {
+    expect(fillStopCountries(buildTerms(frenchConsignee)).unloadCountry).toBe('FR');
+  });
+
+  it("keeps a stop's own country", () => {
+    const terms = buildTerms({ ...frenchConsignee, unload: addressValues({ country: 'PT' }) });
+    expect(fillStopCountries(terms).unloadCountry).toBe('PT');
   });
 });

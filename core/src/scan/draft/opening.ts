@@ -4,6 +4,7 @@ import { hashContent } from '../../hashing';
 import type { Step, StepOf } from '../../sync/items';
 import { draftStep } from '../../sync/steps';
 import type { ScannedNote } from '../recognition';
+import { fillStopCountries } from './terms';
 
 /** Crockford's base 32: no I, L, O or U, which are misread and misheard. */
 const SYMBOLS = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -55,10 +56,12 @@ export function buildDraftSteps(
   at: string,
   newId: () => string,
 ): [Step, ...Step[]] {
+  // A saved draft keeps its blank countries, so that the form still marks their defaults.
+  const storedTerms = status === 'assigned' ? fillStopCountries(terms) : terms;
   const saveStep =
     'id' in source
-      ? draftStep(source, terms, { id: newId(), at })
-      : scanStep(terms, source.scanFileId, at, newId);
+      ? draftStep(source, storedTerms, { id: newId(), at })
+      : scanStep(storedTerms, source.scanFileId, at, newId);
   if (status === 'draft') return [saveStep];
   const assignStep: StepOf<'status'> = {
     id: newId(),

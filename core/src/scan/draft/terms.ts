@@ -10,6 +10,21 @@ export interface Directory {
 
 export const PARTY_AT = { load: 'shipper', unload: 'consignee' } as const;
 
+const HOME_COUNTRY = 'ES';
+
+/**
+ * The country of a stop whose own is blank. Domestic notes rarely state one, and `isDomestic`,
+ * which decides whether a DeCA is required, needs both.
+ */
+export const getDefaultStopCountry = (party: { country?: string }): string =>
+  party.country || HOME_COUNTRY;
+
+export const fillStopCountries = (terms: Terms): Terms => ({
+  ...terms,
+  loadCountry: terms.loadCountry || getDefaultStopCountry(terms.shipper),
+  unloadCountry: terms.unloadCountry || getDefaultStopCountry(terms.consignee),
+});
+
 interface Context extends Directory {
   carrier: Party;
   /** The draft as it was last saved. What the form does not show is kept from it. */
