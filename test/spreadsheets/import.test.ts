@@ -155,6 +155,9 @@ test.each([
   ['Bultos', '2,5', 'not_whole'],
   ['Peso (kg)', '-3', 'too_small'],
   ['Mercancía', 'a\u0001b', 'invalid'],
+  ['Mercancía', '#N/A', 'corrupted_value'],
+  ['Mercancía', '#¡REF!', 'corrupted_value'],
+  ['Referencia', '4,50001E+11', 'corrupted_value'],
   ['NIF del remitente', 'B00000000', 'unknown_client'],
   ['Matrícula', '0000 BBB', 'unknown_vehicle'],
   ['Conductor', 'nadie@example.com', 'unknown_driver'],
@@ -163,6 +166,12 @@ test.each([
   const reply = await requestPreview(company.admin, buildCsv([buildOrder({ [column]: value })]));
   expect(reply).toMatchObject({ status: 422, body: { problems: [{ row: 2, column, cause }] } });
   expect(reply.body.error.message).toContain(`row 2, column "${column}"`);
+});
+
+test('a UN number without an ADR class is rejected', async () => {
+  const file = buildCsv([buildOrder({ 'Nº ONU': '1263' })]);
+  const { body } = await requestPreview(company.admin, file);
+  expect(body.problems).toMatchObject([{ row: 2, column: 'Clase ADR', cause: 'required' }]);
 });
 
 test.each(['es', 'en'])('the %s template imports without problems', async (language) => {

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { LIMITS } from '@arriero/core/limits';
 import { beforeEach, describe, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
@@ -29,6 +30,8 @@ const ORDER_SHEET = [Object.keys(TYPED_ORDER), Object.values(TYPED_ORDER)];
 const buildWorkbook = (...sheets: any[][][]) =>
   writeExcelFile(sheets.map((data, index) => ({ sheet: `Hoja ${index}`, data }))).toBuffer();
 
+const readFixture = (name: string) => readFile(new URL(`fixtures/${name}`, import.meta.url));
+
 async function readConsignments(file: string | Uint8Array) {
   const { body } = await requestPreview(company.admin, file);
   expect(body.problems).toEqual([]);
@@ -43,6 +46,10 @@ const EQUIVALENT_FILES = {
   'empty rows': () => `${CLEAN_CSV.replace('\r\n', '\r\n;;;\r\n\r\n')}\r\n ; ;\r\n`,
   'upper-case headers without accents': () =>
     CLEAN_CSV.replace('Matrícula', 'MATRICULA').replace('Mercancía', ' MERCANCIA '),
+  'abbreviated headers': () =>
+    CLEAN_CSV.replace('Referencia', 'Nº de pedido')
+      .replace('NIF del', 'C.I.F.')
+      .replace('NIF del', 'N.I.F.'),
   'grouped thousands and units': () =>
     buildCsv([buildOrder({ 'Peso (kg)': '22.400 kg', 'Precio (€)': '1.250,50 €' })]),
   'a month name': () => buildCsv([buildOrder({ 'Fecha de carga': '3-feb-27' })]),
@@ -52,6 +59,11 @@ const EQUIVALENT_FILES = {
   'an Excel workbook with typed cells': () => buildWorkbook(ORDER_SHEET),
   'an Excel workbook whose first sheet is a lookup table': () =>
     buildWorkbook([['Matrícula', 'Remolque']], ORDER_SHEET),
+  'an Excel workbook with a remark in an untitled column': () =>
+    buildWorkbook([ORDER_SHEET[0], [...ORDER_SHEET[1], null, 'Llamar antes']]),
+  // Written by XlsxWriter and xlwt, since write-excel-file has no chart sheets and no BIFF8.
+  'an Excel workbook whose first sheet is a chart': () => readFixture('chart-sheet.xlsx'),
+  'an Excel 97-2003 workbook': () => readFixture('excel-97.xls'),
 };
 
 test.each(Object.entries(EQUIVALENT_FILES))(
@@ -68,7 +80,7 @@ test.each([
   ['Número ONU', '1.263', { goodsLines: [{ unNumber: '1263' }] }],
   ['Número ONU', '336', { goodsLines: [{ unNumber: '0336' }] }],
 ])('%s formatted as the number %s is read as a code', async (column, value, expected) => {
-  const file = buildCsv([buildOrder({ [column]: value })]);
+  const file = buildCsv([buildOrder({ 'Clase ADR': '3', [column]: value })]);
   expect(await readConsignments(file)).toMatchObject([expected]);
 });
 
@@ -89,6 +101,12 @@ test.each([
   expect(reply).toMatchObject({ status: 422, body: { problems: [{ cause }] } });
 });
 
+test('one decimal point in a semicolon file does not turn 22.400 kg into 22.4 kg', async () => {
+  const file = buildCsv([buildOrder({ 'Peso (kg)': '22.400', 'Precio (€)': '850.5' })]);
+  const { body } = await requestPreview(company.admin, file);
+  expect(body.problems).toMatchObject([{ column: 'Peso (kg)', cause: 'ambiguous_number' }]);
+});
+
 test('an image is rejected as unsupported', async () => {
   const reply = await requestPreview(company.admin, uniquePng());
   expect(reply).toMatchObject(refusal(415, 'unsupported_type'));
@@ -104,6 +122,11 @@ describe('limits', () => {
   test('one row over the limit is rejected', async () => {
     const file = buildCsv(Array(LIMITS.importRows + 1).fill(buildOrder()));
     expect(await requestPreview(company.admin, file)).toMatchObject(refusal(413, 'too_large'));
+  });
+
+  test('a workbook with a value beyond column 256 is rejected', async () => {
+    const workbook = await buildWorkbook([...ORDER_SHEET, [...Array(256).fill(null), 'x']]);
+    expect(await requestPreview(company.admin, workbook)).toMatchObject(refusal(413, 'too_large'));
   });
 
   test('a workbook over the unpacked size limit is rejected', async () => {

@@ -7,7 +7,11 @@ type Titles = Record<Language, string> & { also?: string[] };
 const TITLES = {
   reference: { es: 'Referencia', en: 'Reference', also: ['ref', 'pedido', 'order'] },
   plannedDate: { es: 'Fecha de carga', en: 'Loading date', also: ['fecha', 'date'] },
-  plannedDeliveryDate: { es: 'Fecha de entrega', en: 'Delivery date', also: ['fecha descarga'] },
+  plannedDeliveryDate: {
+    es: 'Fecha de entrega',
+    en: 'Delivery date',
+    also: ['fecha descarga', 'unloading date'],
+  },
   shipperTaxId: { es: 'NIF del remitente', en: 'Shipper tax id', also: ['sender tax id'] },
   consigneeTaxId: { es: 'NIF del destinatario', en: 'Consignee tax id' },
   driverEmail: { es: 'Correo del conductor', en: 'Driver e-mail', also: ['conductor', 'driver'] },
@@ -38,7 +42,7 @@ const TITLES = {
   specialPermit: { es: 'Autorización especial', en: 'Special permit' },
   marks: { es: 'Marcas', en: 'Marks' },
   adrClass: { es: 'Clase ADR', en: 'ADR class', also: ['adr'] },
-  unNumber: { es: 'Número ONU', en: 'UN number', also: ['onu'] },
+  unNumber: { es: 'Número ONU', en: 'UN number' },
   shippingName: { es: 'Designación ADR', en: 'Shipping name' },
   packingGroup: { es: 'Grupo de embalaje', en: 'Packing group' },
   tunnelCode: { es: 'Código de túnel', en: 'Tunnel code' },
@@ -60,8 +64,9 @@ export const REQUIRED_COLUMNS: Column[] = [
 const titleKey = (title: string) =>
   fold(title)
     .replace(/[^a-z]+/g, ' ')
-    .replace(/\bcif\b/, 'nif')
-    .replace(/\bcorreo\b/, 'email')
+    .replace(/\bc ?i ?f\b|\bn i f\b/, 'nif')
+    .replace(/^(n|no|num|numero) /, '')
+    .replace(/\bcorreo( electronico)?\b/, 'email')
     .replace(/\bcodigo postal\b/, 'cp')
     .replace(/\bdel?\b| /g, '');
 

@@ -16,7 +16,7 @@ export interface Directory {
 }
 
 export type Trip = Omit<ImportRow, 'row' | 'id' | 'goodsLines' | 'alreadyImported'>;
-type Complain = (column: Column, cause: ImportProblem['cause']) => void;
+type ReportProblem = (column: Column, cause: ImportProblem['cause']) => void;
 
 const ADDRESS_PARTS = ['address', 'postcode', 'town', 'country'] as const;
 const FIVE_DIGIT_POSTCODES = ['ES', 'FR', 'DE', 'IT'];
@@ -44,13 +44,13 @@ function isAtClient(order: Order, stop: Stop, client: Client): boolean {
 }
 
 /** Another address takes nothing from the client: a wrong pin or country costs more than none. */
-function placeFor(order: Order, stop: Stop, client: Client, complain: Complain): Place {
+function placeFor(order: Order, stop: Stop, client: Client, reportProblem: ReportProblem): Place {
   const unknown = { lat: null, lng: null, contactName: null, contactPhone: null };
   const place = isAtClient(order, stop, client)
     ? client
     : { ...writtenPlace(order, stop, client), ...unknown };
-  if (!place.address) complain(`${stop}Address`, 'required');
-  if (!place.country) complain(`${stop}Country`, 'required');
+  if (!place.address) reportProblem(`${stop}Address`, 'required');
+  if (!place.country) reportProblem(`${stop}Country`, 'required');
   return { ...place, ...order[`${stop}Coordinates`] };
 }
 
@@ -58,7 +58,7 @@ const narrow = (clients: Client[], fits: (client: Client) => boolean) =>
   clients.length > 1 && clients.some(fits) ? clients.filter(fits) : clients;
 
 /** Returns what turns an order's tax ids, e-mail and plate into the company's own records. */
-export function tripMatcher(directory: Directory) {
+export function createTripMatcher(directory: Directory) {
   const drivers = new Map(directory.drivers.map(({ email, id, name }) => [email, { id, name }]));
   const vehicles = new Map(directory.vehicles.map((vehicle) => [compact(vehicle.plate), vehicle]));
   const sites = new Map<string, Client[]>();
@@ -67,14 +67,14 @@ export function tripMatcher(directory: Directory) {
     if (key) sites.set(key, [...(sites.get(key) ?? []), client]);
   }
 
-  return (order: Order, complain: Complain): Trip | undefined => {
+  return (order: Order, reportProblem: ReportProblem): Trip | undefined => {
     /** One firm may be listed once for each of its sites, or as both shipper and consignee. */
     function clientAt(stop: Stop, kind: 'shipper' | 'consignee') {
       const all = sites.get(taxIdKey(order[`${kind}TaxId`])) ?? [];
       const here = narrow(all, (client) => isAtClient(order, stop, client));
       const [client, another] = narrow(here, (candidate) => candidate.kind === kind);
-      if (!client) complain(`${kind}TaxId`, 'unknown_client');
-      if (another && !order[`${stop}Address`]) complain(`${kind}TaxId`, 'several_clients');
+      if (!client) reportProblem(`${kind}TaxId`, 'unknown_client');
+      if (another && !order[`${stop}Address`]) reportProblem(`${kind}TaxId`, 'several_clients');
       return client;
     }
 
@@ -84,10 +84,10 @@ export function tripMatcher(directory: Directory) {
     const driver = drivers.get(order.driverEmail);
     const vehicle = vehicles.get(compact(order.plate));
     if (order.contractingShipperTaxId && !contracting) {
-      complain('contractingShipperTaxId', 'unknown_client');
+      reportProblem('contractingShipperTaxId', 'unknown_client');
     }
-    if (order.driverEmail && !driver) complain('driverEmail', 'unknown_driver');
-    if (order.plate && !vehicle) complain('plate', 'unknown_vehicle');
+    if (order.driverEmail && !driver) reportProblem('driverEmail', 'unknown_driver');
+    if (order.plate && !vehicle) reportProblem('plate', 'unknown_vehicle');
     if (!shipper || !consignee) return undefined;
 
     return {
@@ -96,8 +96,8 @@ export function tripMatcher(directory: Directory) {
       consigneeId: consignee.id,
       consignee: partyOf(consignee),
       contractingShipper: contracting ? partyOf(contracting) : null,
-      ...placeTerms('load', placeFor(order, 'load', shipper, complain)),
-      ...placeTerms('unload', placeFor(order, 'unload', consignee, complain)),
+      ...placeTerms('load', placeFor(order, 'load', shipper, reportProblem)),
+      ...placeTerms('unload', placeFor(order, 'unload', consignee, reportProblem)),
       driver: driver ?? null,
       vehicleId: vehicle?.id ?? null,
       plate: vehicle?.plate ?? '',

@@ -5,6 +5,7 @@ import { countryCode } from '../directory/countries';
 import { calendarDate, text } from '../fields';
 import type { DecimalMark } from '../typed/number';
 import {
+  checkAdrClass,
   checkDeliveryDate,
   written,
   writtenCents,
@@ -77,6 +78,7 @@ export const orderSchema = (mark?: DecimalMark) =>
       packingGroup: written((cell) => cell.toUpperCase()).pipe(goods.packingGroup.unwrap()),
       tunnelCode: goods.tunnelCode,
     } satisfies Record<Column, z.ZodType>)
-    .superRefine(checkDeliveryDate);
+    .superRefine(checkDeliveryDate)
+    .superRefine(checkAdrClass);
 
 export type Order = z.output<ReturnType<typeof orderSchema>>;

@@ -4,12 +4,12 @@ import { LIMITS } from '../limits';
 import { faultOf } from '../typed/faults';
 import { fold } from '../typed/fold';
 import { COLUMN_TITLES, COLUMNS, REQUIRED_COLUMNS, type Column } from './columns';
-import { tripMatcher, type Directory, type Trip } from './matching';
+import { createTripMatcher, type Directory, type Trip } from './matching';
 import { orderSchema, type Order } from './order';
 import { PROBLEMS_NAMED, type ImportPreview, type ImportProblem, type ImportRow } from './report';
 import {
   checkRowCount,
-  decimalMarkOf,
+  detectDecimalMark,
   findHeader,
   headerProblems,
   isBlank,
@@ -27,27 +27,37 @@ const TRIP_COLUMNS = COLUMNS.filter((column) => !(column in goodsSchema.shape));
 const IDENTITY_COLUMNS: Column[] = ['reference', 'shipperTaxId', 'consigneeTaxId'];
 
 /** Decimals kept of what Excel stored as a number. Three would read as grouped thousands. */
-const FIGURES = new Map<Column, number>([
+const DECIMAL_PLACES = new Map<Column, number>([
   ['packages', 4],
   ['grossKg', 4],
   ['price', 2],
 ]);
 
+/** Excel's error values in English and Spanish, and the hashes of a column that is too narrow. */
+const FORMULA_ERROR = /^#(N\/[AD]|[¡¿]?[A-Z/0]+[!?]|#{2,})$/;
+
+/** Excel saves a number of 12 or more digits to CSV like this, which makes references collide. */
+const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d\d$/;
+
+const isCorruptedValue = (text: string) =>
+  FORMULA_ERROR.test(text) || SCIENTIFIC_NOTATION.test(text);
+
 function rejectFile(cause: ImportProblem['cause'], row: number | null = null): ParsedImport {
   return { entries: [], problems: [{ row, column: null, cause }], ignoredColumns: [] };
 }
 
-const cellOf = (header: Header, { cells }: SheetRow, column: Column) =>
+const getCell = (header: Header, { cells }: SheetRow, column: Column) =>
   cells[header.columns.indexOf(column)] ?? '';
 
-function textOf(header: Header, row: SheetRow, column: Column): string {
-  const cell = cellOf(header, row, column);
-  if (typeof cell === 'number' && FIGURES.has(column)) return cell.toFixed(FIGURES.get(column));
+function getCellText(header: Header, row: SheetRow, column: Column): string {
+  const cell = getCell(header, row, column);
+  if (typeof cell === 'number' && DECIMAL_PLACES.has(column))
+    return cell.toFixed(DECIMAL_PLACES.get(column));
   return String(cell).normalize().trim();
 }
 
 /** A customer's reference names one trip, so a file that gained a driver since is no new order. */
-function identityOf(trip: Trip, goods: Entry['goodsLines'][number]): string {
+function computeIdentity(trip: Trip, goods: Entry['goodsLines'][number]): string {
   const { reference, shipperId, consigneeId, plannedDate } = trip;
   const route = { shipperId, consigneeId, plannedDate };
   if (reference) return hashContent({ ...route, reference: fold(reference) });
@@ -55,44 +65,54 @@ function identityOf(trip: Trip, goods: Entry['goodsLines'][number]): string {
   return hashContent({ ...route, loadAddress, unloadAddress, vehicleId, by: driver?.id, goods });
 }
 
-function readRows(header: Header, { rows, usualMark }: Sheet, directory: Directory) {
-  const figures = rows.flatMap((row) => [...FIGURES.keys()].map((key) => cellOf(header, row, key)));
-  const schema = orderSchema(decimalMarkOf(figures, usualMark));
-  const matchTrip = tripMatcher(directory);
-  const found = new Map<string, { entry: Entry; order: Order }>();
+function readRows(header: Header, { rows, usualMark, isDelimited }: Sheet, directory: Directory) {
+  const figures = rows.flatMap((row) =>
+    [...DECIMAL_PLACES.keys()].map((key) => getCell(header, row, key)),
+  );
+  const schema = orderSchema(detectDecimalMark(figures, usualMark));
+  const matchTrip = createTripMatcher(directory);
+  const groupsByIdentity = new Map<string, { entry: Entry; order: Order }>();
   const problems: ImportProblem[] = [];
 
   function readRow(row: SheetRow): void {
-    const complain = (column: Column | undefined, cause: ImportProblem['cause'], detail = {}) => {
+    const reportProblem = (
+      column: Column | undefined,
+      cause: ImportProblem['cause'],
+      detail = {},
+    ) => {
       const title = column && header.titles[header.columns.indexOf(column)];
       problems.push({
         row: row.row,
         column: column ? (title ?? COLUMN_TITLES[column].es) : null,
         cause,
-        value: column && textOf(header, row, column).slice(0, 80),
+        value: column && getCellText(header, row, column).slice(0, 80),
         ...detail,
       });
     };
-    if (!row.cells.slice(header.titles.length).every(isBlank)) {
-      return complain(undefined, 'extra_cells');
+    if (isDelimited && !row.cells.slice(header.titles.length).every(isBlank)) {
+      return reportProblem(undefined, 'extra_cells');
     }
+    const corruptedColumn = COLUMNS.find((column) =>
+      isCorruptedValue(getCellText(header, row, column)),
+    );
+    if (corruptedColumn) return reportProblem(corruptedColumn, 'corrupted_value');
 
     const { data: order, error } = schema.safeParse(
-      Object.fromEntries(COLUMNS.map((column) => [column, textOf(header, row, column)])),
+      Object.fromEntries(COLUMNS.map((column) => [column, getCellText(header, row, column)])),
     );
     for (const issue of error?.issues ?? []) {
       const { fault, limit } = faultOf(issue);
       const column = COLUMNS.find((key) => key === issue.path[0]);
-      complain(column, fault, { limit });
+      reportProblem(column, fault, { limit });
     }
-    const trip = order && matchTrip(order, complain);
+    const trip = order && matchTrip(order, reportProblem);
     if (!order || !trip) return;
 
     const goods = goodsSchema.parse(order);
-    const identity = identityOf(trip, goods);
-    const first = found.get(identity);
+    const identity = computeIdentity(trip, goods);
+    const first = groupsByIdentity.get(identity);
     if (!first) {
-      found.set(identity, {
+      groupsByIdentity.set(identity, {
         order,
         entry: { ...trip, row: row.row, identity, goodsLines: [goods] },
       });
@@ -103,18 +123,18 @@ function readRows(header: Header, { rows, usualMark }: Sheet, directory: Directo
     const { goodsLines, row: otherRow } = first.entry;
     TRIP_COLUMNS.filter((column) => !IDENTITY_COLUMNS.includes(column) && order[column])
       .filter((column) => !sameContent([order[column]], [first.order[column]]))
-      .forEach((column) => complain(column, 'differs_from_row', { otherRow }));
+      .forEach((column) => reportProblem(column, 'differs_from_row', { otherRow }));
     if (goodsLines.length >= LIMITS.goodsLines) {
-      complain('reference', 'too_many_goods', { limit: LIMITS.goodsLines });
+      reportProblem('reference', 'too_many_goods', { limit: LIMITS.goodsLines });
     } else if (goodsLines.some((line) => sameContent(line, goods))) {
-      complain('reference', 'repeated_row', { otherRow });
+      reportProblem('reference', 'repeated_row', { otherRow });
     } else goodsLines.push(goods);
   }
 
   for (const row of rows) if (problems.length < PROBLEMS_NAMED) readRow(row);
-  const faulty = new Set(problems.map(({ row }) => row));
-  const entries = [...found.values()].map(({ entry }) => entry);
-  return { problems, entries: entries.filter(({ row }) => !faulty.has(row)) };
+  const invalidRowNumbers = new Set(problems.map(({ row }) => row));
+  const entries = [...groupsByIdentity.values()].map(({ entry }) => entry);
+  return { problems, entries: entries.filter(({ row }) => !invalidRowNumbers.has(row)) };
 }
 
 /** Prefers sheets with every required column: a lookup sheet of plates or clients has only some. */

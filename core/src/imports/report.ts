@@ -22,6 +22,7 @@ const importProblemSchema = z.object({
     'repeated_column',
     'broken_quotes',
     'extra_cells',
+    'corrupted_value',
     'repeated_row',
     'differs_from_row',
     'too_many_goods',

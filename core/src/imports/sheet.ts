@@ -18,6 +18,8 @@ export interface Sheet {
   rows: SheetRow[];
   /** What the kind of file suggests, as semicolons do a decimal comma. */
   usualMark?: DecimalMark;
+  /** Set for CSV, where an unquoted delimiter inside a value shifts the following cells. */
+  isDelimited?: boolean;
   /** The number of the first CSV row with unbalanced quotes. */
   malformedRow?: number;
 }
@@ -31,6 +33,9 @@ export interface Header {
 
 /** How many rows of titles and remarks may stand above the header. */
 const ROWS_ABOVE_HEADER = 20;
+
+/** Workbook rows are dense arrays: one cell in Excel's last column makes a row of 16,384. */
+export const MAX_COLUMNS = 256;
 
 export const isBlank = (cell: Cell): boolean => String(cell).trim() === '';
 
@@ -71,9 +76,12 @@ export function headerProblems({ row, titles, columns }: Header): ImportProblem[
   return [...missing, ...repeated];
 }
 
-/** The decimal mark that these figures prove, else `usualMark`; none when they use both. */
-export function decimalMarkOf(figures: Cell[], usualMark?: DecimalMark): DecimalMark | undefined {
-  const marks = new Set<DecimalMark>();
+/** The decimal mark on which `figures` and `usualMark` agree; undefined if they conflict. */
+export function detectDecimalMark(
+  figures: Cell[],
+  usualMark?: DecimalMark,
+): DecimalMark | undefined {
+  const marks = new Set<DecimalMark>(usualMark ? [usualMark] : []);
   for (const figure of figures) {
     if (typeof figure === 'number') continue;
     const bare = figure.replace(/[^\d.,]/g, '');
@@ -82,5 +90,5 @@ export function decimalMarkOf(figures: Cell[], usualMark?: DecimalMark): Decimal
     const groupsThousands = bare.split(lastMark ?? '').length > 2;
     marks.add((lastMark === ',') === groupsThousands ? '.' : ',');
   }
-  return marks.size > 1 ? undefined : ([...marks][0] ?? usualMark);
+  return marks.size === 1 ? [...marks][0] : undefined;
 }

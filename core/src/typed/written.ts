@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { GoodsLine } from '../consignment/goods';
 import { parseCoordinates } from '../directory/coordinates';
 import { parseDate } from './date';
 import { fail } from './faults';
@@ -42,4 +43,10 @@ export function checkDeliveryDate(
   if (dates.plannedDeliveryDate && dates.plannedDeliveryDate < dates.plannedDate) {
     fail(context, 'before_loading', ['plannedDeliveryDate']);
   }
+}
+
+/** Documents print the ADR details only for a goods line that has an `adrClass`. */
+export function checkAdrClass(line: Omit<GoodsLine, 'id'>, context: z.RefinementCtx): void {
+  const hasAdrDetails = line.unNumber || line.shippingName || line.packingGroup || line.tunnelCode;
+  if (hasAdrDetails && !line.adrClass) fail(context, 'required', ['adrClass']);
 }

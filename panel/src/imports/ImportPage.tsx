@@ -47,7 +47,7 @@ export function ImportPage() {
           {selectedFile?.name ?? t('imports.drop')}
         </Text>
         <FileTrigger
-          acceptedFileTypes={['.csv', '.xlsx', '.txt']}
+          acceptedFileTypes={['.csv', '.txt', '.xls', '.xlsx', '.xlsm']}
           onSelect={(files) => files?.[0] && mutate(files[0])}
         >
           <Button variant={data ? 'plain' : 'primary'}>

@@ -1,4 +1,5 @@
 import { PROBLEMS_NAMED, type ImportPreview } from '@arriero/core/imports/report';
+import { MAX_COLUMNS } from '@arriero/core/imports/sheet';
 import { LIMITS } from '@arriero/core/limits';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -22,7 +23,11 @@ export function ImportFailure({ error }: { error: unknown }) {
   const { t } = useTranslation();
   const preview = getRejectedPreview(error);
   if (!preview) {
-    const limits = { rows: LIMITS.importRows, megabytes: LIMITS.importBytes / BYTES_PER_MEGABYTE };
+    const limits = {
+      rows: LIMITS.importRows,
+      columns: MAX_COLUMNS,
+      megabytes: LIMITS.importBytes / BYTES_PER_MEGABYTE,
+    };
     const messages = {
       too_large: t('imports.refusals.too_large', limits),
       unsupported_type: t('imports.refusals.unsupported_type'),

@@ -34,7 +34,7 @@ export async function previewImport(source: File): Promise<{ file: File; preview
   return { file, preview: await requestJson(IMPORT_PATH, importPreviewSchema, options) };
 }
 
-/** The preview that an `invalid_rows` response carries; undefined for any other error. */
+/** The preview that a 422 response carries; undefined for any other error. */
 export const getRejectedPreview = (error: unknown): ImportPreview | undefined =>
   error instanceof ApiError ? importPreviewSchema.safeParse(error.body).data : undefined;
 

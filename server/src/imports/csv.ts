@@ -30,7 +30,11 @@ export function parseCsv(bytes: Buffer): Sheet {
   // A file edited on two systems mixes line endings, and Papa Parse accepts only one kind.
   const normalizedText = text.replace(/\r\n?/g, '\n');
   const delimiter = detectDelimiter(normalizedText);
-  const sheet: Sheet = { rows: [], usualMark: delimiter === ';' ? ',' : undefined };
+  const sheet: Sheet = {
+    rows: [],
+    isDelimited: true,
+    usualMark: delimiter === ';' ? ',' : undefined,
+  };
   let rowNumber = 0;
   Papa.parse<string[]>(normalizedText, {
     delimiter,

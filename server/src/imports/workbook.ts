@@ -1,15 +1,28 @@
 import { finished } from 'node:stream/promises';
-import { appendRow, type Cell, type Sheet } from '@arriero/core/imports/sheet';
+import {
+  appendRow,
+  MAX_COLUMNS,
+  type Cell,
+  type Sheet,
+  type SheetRow,
+} from '@arriero/core/imports/sheet';
 import { LIMITS } from '@arriero/core/limits';
 import { Refusal } from '@arriero/core/refusal';
 import { readXls, streamXlsxRows, type CellValue } from 'hucre';
 import yauzl from 'yauzl';
 
-const WORKSHEET_PATH = /^xl\/worksheets\/[^/]+\.xml$/;
+const SHEET_PATH = /^xl\/(work|chart)sheets\/[^/]+\.xml$/;
 
 function toCell(value: CellValue): Cell {
   if (value instanceof Date) return value.toISOString();
   return typeof value === 'number' ? value : String(value ?? '');
+}
+
+function toRow(values: CellValue[], rowIndex: number): SheetRow {
+  if (values.slice(MAX_COLUMNS).some(Boolean)) {
+    throw new Refusal('too_large', `file: exceeds the limit of ${MAX_COLUMNS} columns`);
+  }
+  return { row: rowIndex + 1, cells: values.slice(0, MAX_COLUMNS).map(toCell) };
 }
 
 /** Returns the archive's entry names. Throws if their total size exceeds the unpacked limit. */
@@ -31,18 +44,30 @@ async function validateArchive(bytes: Buffer): Promise<string[]> {
   return entryNames;
 }
 
+/** hucre throws this for a chart sheet, which has an index but no cells. */
+const isMissingWorksheetError = (error: unknown) =>
+  error instanceof Error && error.message.includes('missing worksheet file');
+
+async function parseXlsxSheet(bytes: Buffer, sheetIndex: number): Promise<Sheet> {
+  const sheet: Sheet = { rows: [] };
+  try {
+    for await (const { index, values } of streamXlsxRows(bytes, { sheet: sheetIndex })) {
+      appendRow(sheet, toRow(values, index));
+    }
+  } catch (error) {
+    if (!isMissingWorksheetError(error)) throw error;
+  }
+  return sheet;
+}
+
 async function parseXlsx(bytes: Buffer): Promise<Sheet[]> {
   const entryNames = await validateArchive(bytes);
-  const sheetCount = entryNames.filter((name) => WORKSHEET_PATH.test(name)).length;
+  const sheetCount = entryNames.filter((name) => SHEET_PATH.test(name)).length;
   if (sheetCount === 0) throw new Error('The archive has no worksheet');
 
   const sheets: Sheet[] = [];
   for (let sheetIndex = 0; sheetIndex < sheetCount; sheetIndex++) {
-    const sheet: Sheet = { rows: [] };
-    for await (const { index, values } of streamXlsxRows(bytes, { sheet: sheetIndex })) {
-      appendRow(sheet, { row: index + 1, cells: values.map(toCell) });
-    }
-    sheets.push(sheet);
+    sheets.push(await parseXlsxSheet(bytes, sheetIndex));
   }
   return sheets;
 }
@@ -51,9 +76,7 @@ async function parseXls(bytes: Buffer): Promise<Sheet[]> {
   const workbook = await readXls(bytes);
   return workbook.sheets.map(({ rows }) => {
     const sheet: Sheet = { rows: [] };
-    rows.forEach((values, index) =>
-      appendRow(sheet, { row: index + 1, cells: values.map(toCell) }),
-    );
+    rows.forEach((values, index) => appendRow(sheet, toRow(values, index)));
     return sheet;
   });
 }

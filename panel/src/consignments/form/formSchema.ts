@@ -6,6 +6,7 @@ import { partySchema, termsSchema } from '@arriero/core/consignment/terms';
 import { count, id, optional } from '@arriero/core/fields';
 import { fail } from '@arriero/core/typed/faults';
 import {
+  checkAdrClass,
   checkDeliveryDate,
   written,
   writtenCents,
@@ -28,11 +29,7 @@ const goodsLineFormSchema = goodsLineSchema
     unNumber: textOrNull.pipe(goodsFields.unNumber),
     packingGroup: textOrNull.pipe(goodsFields.packingGroup),
   })
-  .superRefine(({ adrClass, unNumber, shippingName, packingGroup, tunnelCode }, context) => {
-    // Documents print the ADR details only for a line that has a class.
-    const hasAdrDetails = unNumber || shippingName || packingGroup || tunnelCode;
-    if (hasAdrDetails && !adrClass) fail(context, 'required', ['adrClass']);
-  });
+  .superRefine(checkAdrClass);
 export type GoodsLineValues = z.input<typeof goodsLineFormSchema>;
 
 const fieldsSchema = editRequestSchema

@@ -10,7 +10,8 @@ const en = {
   chooseAnother: 'Choose another file',
   reading: 'Reading the file…',
   refusals: {
-    too_large: 'A file takes up to {{rows, number}} rows and {{megabytes}} MB. Split it in parts.',
+    too_large:
+      'A file takes up to {{rows, number}} rows, {{columns}} columns and {{megabytes}} MB. Split it in parts.',
     unsupported_type: 'This file cannot be read. Save it as .xlsx or CSV, with no password.',
   },
   ignored: 'These columns are not in the template and will be left out: {{titles, list}}.',
@@ -51,7 +52,7 @@ const es: typeof en = {
   reading: 'Leyendo el archivo…',
   refusals: {
     too_large:
-      'Un archivo admite hasta {{rows, number}} filas y {{megabytes}} MB. Divídelo en partes.',
+      'Un archivo admite hasta {{rows, number}} filas, {{columns}} columnas y {{megabytes}} MB. Divídelo en partes.',
     unsupported_type: 'No se puede leer este archivo. Guárdalo como .xlsx o CSV, sin contraseña.',
   },
   ignored: 'Estas columnas no están en la plantilla y no se importarán: {{titles, list}}.',

@@ -17,7 +17,6 @@ const en = {
     unsupported_type: 'This kind of file is not accepted.',
     wrong_password: 'The current password is wrong.',
     incomplete: 'Some details are missing or no longer valid. Check them.',
-    invalid_rows: 'The file has problems, so nothing was imported.',
     limit_reached: 'This consignment takes no more of these.',
     file_missing: 'One of its files never reached the server.',
     hash_mismatch: 'The content does not match its hash.',
@@ -63,6 +62,8 @@ const en = {
     broken_quotes: 'A quotation mark is out of place or never closed.',
     extra_cells:
       'The row has more cells than there are titles. Put quotes around any value that holds the separator.',
+    corrupted_value:
+      'Excel saved an error or a shortened number here. Correct the formula, or format the column as text and enter the value again.',
     repeated_row:
       'It repeats goods of the consignment in row {{otherRow}}. Delete it, or give it its own reference.',
     differs_from_row:
@@ -95,7 +96,6 @@ const es: typeof en = {
     unsupported_type: 'No se admite este tipo de archivo.',
     wrong_password: 'La contraseña actual no es correcta.',
     incomplete: 'Faltan datos o ya no son válidos. Revísalos.',
-    invalid_rows: 'El archivo tiene problemas y no se ha importado nada.',
     limit_reached: 'Este porte ya no admite más.',
     file_missing: 'Uno de sus archivos no llegó al servidor.',
     hash_mismatch: 'El contenido no coincide con su huella.',
@@ -142,6 +142,8 @@ const es: typeof en = {
     broken_quotes: 'Hay unas comillas fuera de sitio o sin cerrar.',
     extra_cells:
       'La fila tiene más celdas que títulos. Pon entre comillas los valores que lleven el separador.',
+    corrupted_value:
+      'Excel ha guardado aquí un error o un número abreviado. Corrige la fórmula, o pon la columna en formato de texto y vuelve a escribir el valor.',
     repeated_row:
       'Repite mercancía del porte de la fila {{otherRow}}. Bórrala o dale su propia referencia.',
     differs_from_row:
