@@ -108,6 +108,19 @@ test('issuing leaves the version that an admin holds current, and a change it do
   });
 });
 
+test('the reason for a price change is not printed on a later version', async () => {
+  const consignment = await issue();
+  await edit(consignment, { priceCents: 90_000, reason: 'Precio pactado: 900 euros' });
+  await decide(company.admin, consignment, 'amend', {
+    trailer: { trailerPlate: 'R 0001 BBB' },
+    reason: 'Avería',
+  });
+
+  const { text } = await read(await withDeca(company.admin, consignment, 2));
+  expect(text).toContain('Avería');
+  expect(text).not.toContain('Precio pactado');
+});
+
 test('an international trip has none, and a draft gets one when it is assigned', async () => {
   const abroad = await company.createConsignment();
   const draft = await company.createConsignment({ ...DOMESTIC, driverId: null });

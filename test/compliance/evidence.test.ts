@@ -111,6 +111,16 @@ test.each([
     { subject: 'auditEvent', place: '5', fault: 'missing' },
   ],
   [
+    'a DeCA version removed',
+    'delete from deca_version where consignment_id = :id',
+    { subject: 'file', place: 'DeCA-1.pdf', fault: 'missing' },
+  ],
+  [
+    'the published DeCA replaced',
+    'update consignment set deca_file_id = pdf_file_id where id = :id',
+    { subject: 'file', place: 'DeCA-1.pdf', fault: 'altered' },
+  ],
+  [
     'a signer renamed',
     `update signature set entry = entry || '{"signerName": "X"}' where consignment_id = :id and ordinal = 3`,
     { subject: 'signature', place: '4', fault: 'altered' },

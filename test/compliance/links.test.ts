@@ -38,6 +38,18 @@ test("an inspector's token does not open the signed note", async () => {
   expect((await visit(decaUrl.replace('/deca/', '/copy/'))).status).toBe(404);
 });
 
+test('a truncated link shows a page in a browser', async () => {
+  const { decaUrl } = await issue();
+  const response = await visit(decaUrl.slice(0, -20), { accept: 'text/html' });
+  expect(response.status).toBe(404);
+  expect(String(response.bytes)).toContain('Ask the driver for the current QR code');
+});
+
+test("a PDF's content security policy allows Safari's viewer", async () => {
+  const { headers } = await visit((await issue()).decaUrl);
+  expect(headers['content-security-policy']).toContain("object-src 'self'");
+});
+
 test('both links close a year after the consignment ends', async () => {
   const consignment = await delivered();
   const endedAgo = (interval) =>

@@ -1,5 +1,6 @@
 import type { AuditEntry } from '../audit/event';
 import type { Consignment } from '../consignment/consignment';
+import type { Terms } from '../consignment/terms';
 import type { Phrase, Wording } from '../documents/wording';
 import { sameContent } from '../hashing';
 import { DECA_FIELDS, decaDataOf, decaStateOf, type DecaData, type DecaField } from './deca';
@@ -15,25 +16,35 @@ export interface DecaVersion {
   reasons: Phrase[];
 }
 
-const UNSTATED = {
+const DEFAULT_REASONS = {
   edited: { es: 'Corrección de datos', en: 'Data corrected' },
   cancelled: { es: 'Transporte anulado', en: 'Transport cancelled' },
   overridden: { es: 'Prevalece la carta de porte firmada', en: 'The signed note prevails' },
-  moved: { es: 'Cambio de la dirección de descarga', en: 'Download address changed' },
+  linkReplaced: {
+    es: 'Nuevo enlace y código QR del documento',
+    en: 'New link and QR code for this document',
+  },
 } satisfies Record<string, Wording>;
 
-function reasonsOf({ action, payload }: AuditEntry): Phrase[] {
-  const stated = typeof payload.reason === 'string' ? payload.reason : null;
+function changesDecaData(terms: Terms, { payload }: AuditEntry): boolean {
+  const { from, to } = payload as { from: Partial<Terms>; to: Partial<Terms> };
+  return !sameContent(decaDataOf({ ...terms, ...from }), decaDataOf({ ...terms, ...to }));
+}
+
+/** The DeCA is public, so it omits the reason for a change that it does not print, such as a price. */
+function getReasons(terms: Terms, event: AuditEntry): Phrase[] {
+  const { action, payload } = event;
+  const statedReason = typeof payload.reason === 'string' ? payload.reason : null;
   switch (action) {
     case 'edited':
     case 'amended':
-      return [stated ?? UNSTATED.edited];
-    case 'cancelled':
-      return [stated ?? UNSTATED.cancelled];
+      return changesDecaData(terms, event) ? [statedReason ?? DEFAULT_REASONS.edited] : [];
     case 'edit_overridden':
-      return [UNSTATED.overridden];
+      return changesDecaData(terms, event) ? [DEFAULT_REASONS.overridden] : [];
+    case 'cancelled':
+      return [statedReason ?? DEFAULT_REASONS.cancelled];
     case 'links_revoked':
-      return payload.kind === 'deca' ? [UNSTATED.moved] : [];
+      return payload.kind === 'deca' ? [DEFAULT_REASONS.linkReplaced] : [];
     default:
       return [];
   }
@@ -66,7 +77,7 @@ export function nextDecaVersion(
     ...facts,
     number: latest.number + 1,
     issuedAt: now,
-    reasons: [...new Set(events.flatMap(reasonsOf))],
+    reasons: [...new Set(events.flatMap((event) => getReasons(consignment, event)))],
   };
 }
 

@@ -31,6 +31,17 @@ function compareLists(subject: Fault['subject'], stored: object[], audited: unkn
     .map((at) => ({ subject, place: String(at + 1), fault: stored[at] ? 'altered' : 'missing' }));
 }
 
+/** Every audited DeCA version must be stored, and the public link must serve the latest one. */
+function findDecaFaults({ consignment, events, files }: StoredRecord): Fault[] {
+  const auditedVersions = payloadsOf(events, 'deca_issued');
+  return auditedVersions.flatMap(({ number, fileId }, index): Fault[] => {
+    const location = { subject: 'file', place: `DeCA-${String(number)}.pdf` } as const;
+    if (!files.some(({ id }) => id === fileId)) return [{ ...location, fault: 'missing' }];
+    const isLatest = index === auditedVersions.length - 1;
+    return isLatest && fileId !== consignment.decaFileId ? [{ ...location, fault: 'altered' }] : [];
+  });
+}
+
 function compareWithTrail({ consignment, events }: StoredRecord): Fault[] {
   const auditedTerms: object = Object.assign(
     {},
@@ -61,7 +72,7 @@ export function findFaults(record: StoredRecord): Fault[] {
   const chainBreak = findChainBreak(record.events, record.head);
   const recordFaults: Fault[] = chainBreak
     ? [{ subject: 'auditEvent', place: String(chainBreak.sequence), fault: chainBreak.fault }]
-    : compareWithTrail(record);
+    : [...compareWithTrail(record), ...findDecaFaults(record)];
   const fileFaults = record.files
     .filter(({ id, digest }) => digest !== id)
     .map(({ name, digest }): Fault => ({

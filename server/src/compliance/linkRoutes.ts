@@ -9,6 +9,7 @@ import { noticePage } from './noticePage';
 
 const REQUESTS_PER_MINUTE = 120;
 const DOCUMENT = { copy: 'e-CMR', deca: 'DeCA' } as const;
+const NOT_FOUND_NOTICES = { copy: 'copyNotFound', deca: 'decaNotFound' } as const;
 const PAGE = 'text/html; charset=utf-8';
 
 export const linkRoutes: Routes = async (app) => {
@@ -24,13 +25,18 @@ export const linkRoutes: Routes = async (app) => {
         config: { roles: 'public' },
         schema: {
           summary: `The ${DOCUMENT[kind]} as a PDF, for whoever holds its QR code`,
-          params: z.object({ token: linkTokenSchema }),
+          params: z.object({ token: z.string() }),
         },
       },
       async ({ params, headers }, reply) => {
-        const target = await followLink(app.database, kind, params.token);
+        // Not validated by the route's schema, so that a truncated link gets the page and not JSON.
+        const { data: token } = linkTokenSchema.safeParse(params.token);
+        const target = token ? await followLink(app.database, kind, token) : undefined;
         if (!target && headers.accept?.includes('text/html')) {
-          return reply.status(404).type(PAGE).send(noticePage('unknown'));
+          return reply
+            .status(404)
+            .type(PAGE)
+            .send(noticePage(NOT_FOUND_NOTICES[kind], DOCUMENT[kind]));
         }
         const { number, status, file } = found(target, 'document');
         if (!file)

@@ -13,14 +13,18 @@ const NOTICES = {
     es: 'Este transporte se canceló, así que no hay carta de porte entregada.',
     en: 'This transport was cancelled, so there is no delivered consignment note.',
   },
-  unknown: {
+  decaNotFound: {
+    es: 'No hay ningún documento de control en esta dirección: el enlace se ha sustituido o se ha cerrado. Pida el código QR vigente al conductor, o una copia al transportista.',
+    en: 'There is no control document at this address: the link has been replaced or closed. Ask the driver for the current QR code, or the carrier for a copy.',
+  },
+  copyNotFound: {
     es: 'No hay ningún documento en esta dirección. Si acaba de firmar, pruebe más tarde: puede que el conductor no tenga cobertura. Si no, el enlace se ha cerrado; pida una copia al transportista.',
     en: 'There is no document at this address. If you have just signed, try later: the driver may have no coverage. Otherwise the link has closed; ask the carrier for a copy.',
   },
 } satisfies Record<string, Wording>;
 
 /** What someone who scans a QR code reads when there is no PDF to give. */
-export const noticePage = (notice: keyof typeof NOTICES, title = 'Carta de porte'): string =>
+export const noticePage = (notice: keyof typeof NOTICES, title: string): string =>
   String(
     html`<!doctype html>
       <html lang="es">

@@ -8,7 +8,8 @@ const setDocumentHeaders = helmet({
     directives: {
       imgSrc: ["'self'", 'data:', 'blob:'],
       frameSrc: ['blob:'],
-      objectSrc: ['blob:'],
+      // Safari applies a PDF response's own `object-src` to its viewer.
+      objectSrc: ["'self'", 'blob:'],
       upgradeInsecureRequests: null,
     },
   },
