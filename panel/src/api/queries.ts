@@ -57,9 +57,3 @@ export const usePagedApi = <Reply extends { nextPage: string | null }>(
     getNextPageParam: (reply) => reply.nextPage,
     placeholderData: keepPreviousData,
   });
-
-/** Creates a record when `body` has no `version`, and otherwise updates that version. */
-export const saveRecord = (path: string, body: { id: string; version?: number }) =>
-  body.version === undefined
-    ? sendRequest(path, { body })
-    : sendRequest(`${path}/${body.id}`, { method: 'PUT', body });

@@ -33,8 +33,8 @@ async function pollChanges(since: string | undefined, signal: AbortSignal): Prom
     }
   }
   // At the start, or after more changes than a page holds, refetching everything is faster.
-  const call = { query: { limit: 1 }, signal };
-  const { cursor } = await requestJson('/consignments/search', searchReplySchema, call);
+  const options = { query: { limit: 1 }, signal };
+  const { cursor } = await requestJson('/consignments/search', searchReplySchema, options);
   await invalidatePath();
   return cursor;
 }

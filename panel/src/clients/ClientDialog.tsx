@@ -1,7 +1,7 @@
 import { clientSchema, type Client } from '@arriero/core/directory/records';
 import { useTranslation } from 'react-i18next';
 import { useSearchParams } from 'react-router';
-import { saveRecord } from '../api/queries';
+import { useSaveRecord } from '../api/useSaveRecord';
 import { PlaceFields } from '../forms/addressFields';
 import { CheckField, FieldRow, SelectField, TextField } from '../forms/fields';
 import { FormDialog } from '../forms/Form';
@@ -20,6 +20,7 @@ const clientFormSchema = clientSchema
 export function ClientDialog({ client }: { client?: Client }) {
   const { t } = useTranslation();
   const [searchParams] = useSearchParams();
+  const saveClient = useSaveRecord('/admin/clients');
   const values = {
     id: useRecordId(client),
     version: client?.version,
@@ -37,7 +38,7 @@ export function ClientDialog({ client }: { client?: Client }) {
       parentPath="/clients"
       schema={clientFormSchema}
       values={values}
-      save={(body) => saveRecord('/admin/clients', body)}
+      save={saveClient}
     >
       <TextField name="name" label={t('fields.legalName')} autoFocus />
       <FieldRow>

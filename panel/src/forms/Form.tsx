@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { getErrorCode } from '../api/http';
 import { invalidatePath } from '../api/queries';
+import { AlreadyCreatedError } from '../api/useSaveRecord';
 import { Button, type ButtonVariant } from '../common/Button';
 import { Dialog, Footer, type DialogProps } from '../common/Dialog';
 import { ErrorNotice, Notice, type ErrorMessages } from '../common/Notice';
@@ -66,11 +67,15 @@ export function Form<Values extends FieldValues, Parsed>(props: FormProps<Values
   const mergeButton = <Button onPress={mergeLatestValues}>{t('common.merge')}</Button>;
   const notices = (
     <>
-      <ErrorNotice
-        error={error}
-        messages={props.errorMessages}
-        action={isStaleVersion(error) && mergeButton}
-      />
+      {error instanceof AlreadyCreatedError ? (
+        <Notice tone="error">{t('common.alreadyCreated')}</Notice>
+      ) : (
+        <ErrorNotice
+          error={error}
+          messages={props.errorMessages}
+          action={isStaleVersion(error) && mergeButton}
+        />
+      )}
       {conflicts.size > 0 && !error && <Notice tone="warning">{t('common.conflicts')}</Notice>}
       {isSuccess && !onSaved && !isDirty && <Notice tone="success">{t('common.saved')}</Notice>}
     </>

@@ -1,6 +1,6 @@
 import { vehicleSchema, type Vehicle } from '@arriero/core/directory/records';
 import { useTranslation } from 'react-i18next';
-import { saveRecord } from '../api/queries';
+import { useSaveRecord } from '../api/useSaveRecord';
 import { CheckField } from '../forms/fields';
 import { FormDialog } from '../forms/Form';
 import { PlateField } from '../forms/identifierFields';
@@ -10,6 +10,7 @@ const vehicleFormSchema = vehicleSchema.omit({ companyId: true }).partial({ vers
 
 export function VehicleDialog({ vehicle }: { vehicle?: Vehicle }) {
   const { t } = useTranslation();
+  const saveVehicle = useSaveRecord('/admin/vehicles');
   const values = {
     id: useRecordId(vehicle),
     version: vehicle?.version,
@@ -23,7 +24,7 @@ export function VehicleDialog({ vehicle }: { vehicle?: Vehicle }) {
       parentPath="/vehicles"
       schema={vehicleFormSchema}
       values={values}
-      save={(body) => saveRecord('/admin/vehicles', body)}
+      save={saveVehicle}
       errorMessages={{ duplicate: t('vehicles.duplicate') }}
     >
       <PlateField name="plate" label={t('fields.plate')} autoFocus />

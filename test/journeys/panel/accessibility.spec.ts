@@ -20,7 +20,7 @@ import {
   getSection,
   openPath,
 } from './actions';
-import { buildOrdersCsv, seedDirectory } from './seed';
+import { buildOrdersCsv, expireAdminSession, seedDirectory } from './seed';
 
 const NARROW_VIEWPORT = { width: 360, height: 740 };
 
@@ -167,4 +167,22 @@ test('expenses and a receipt are accessible', async ({ panel, company }) => {
   await expect(getSection(panel, 'Totals by driver')).toBeVisible();
   await expectAccessible(panel, 'expenses');
   await expectAccessibleDialog(panel.getByRole('button', { name: 'Receipt' }), 'receipt');
+});
+
+test('the download error dialog is accessible', async ({ panel }) => {
+  await openPath(panel, 'expenses');
+  await panel.route('**/admin/exports/**', (route) => route.abort());
+  await expectAccessibleDialog(getButton(panel, 'Export to Excel'), 'download error');
+});
+
+test('the expired session dialog is accessible', async ({ panel, company }) => {
+  await expireAdminSession(company);
+  await expect(getField(panel.getByRole('dialog'), 'Company code')).toBeFocused();
+  await expectAccessible(panel, 'expired session');
+});
+
+test("a public link's notice page is accessible", async ({ page, company }) => {
+  const { copyUrl } = await company.createConsignment();
+  await page.goto(copyUrl!);
+  await expectAccessible(page, 'public notice');
 });

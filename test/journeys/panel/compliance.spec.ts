@@ -1,3 +1,4 @@
+import { withDeca } from '../../compliance/support';
 import { DOMESTIC, LOADING, UNLOADING } from '../../samples/consignments';
 import { decide, work } from '../../support/work';
 import { expect, test } from '../support/fixtures';
@@ -49,6 +50,20 @@ test('revoking a link warns about printed QR codes and then closes it', async ({
 
   await expect(getSection(panel, 'Public links')).toContainText('Revoked');
   expect((await fetch(copyUrl!)).status).toBe(404);
+});
+
+test("revoking an open consignment's DeCA link replaces it", async ({ panel, company }) => {
+  const { id, decaUrl } = await withDeca(company.admin, await company.createConsignment(DOMESTIC));
+  await openPath(panel, `consignments/${id}`);
+  const linkGroup = panel.getByRole('group', { name: 'DeCA, for inspectors' });
+
+  await getLink(linkGroup, 'Revoke').click();
+  await submitDialog(panel, 'Revoke');
+
+  const link = linkGroup.getByRole('link', { name: '/deca/' });
+  await expect(link).not.toHaveText(decaUrl!);
+  expect((await fetch(decaUrl!)).status).toBe(404);
+  expect((await fetch(await link.innerText())).headers.get('content-type')).toBe('application/pdf');
 });
 
 test('verification names an audit event that was altered in the database', async ({

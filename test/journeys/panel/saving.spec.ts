@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { expect, signInToPanel, test } from '../support/fixtures';
 import {
   fillFields,
@@ -7,8 +8,17 @@ import {
   getPageTitle,
   getRow,
   openPath,
+  selectComboBoxOption,
   submitDialog,
 } from './actions';
+import { expireAdminSession } from './seed';
+
+/** Clicks `buttonName`. The server handles the request to `path`, but its response is dropped. */
+async function submitWithLostResponse(panel: Page, buttonName: string, path: string) {
+  await panel.route(`**${path}`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await getButton(panel, buttonName).click();
+  await expect(panel.getByRole('alert')).toContainText('The server did not answer');
+}
 
 test('the second of two admins editing at once is refused, and can merge both edits', async ({
   panel,
@@ -74,26 +84,54 @@ test('saving again after a lost response creates one consignment', async ({ pane
   const source = await company.createConsignment();
   await openPath(panel, `consignments/${source.id}/duplicate`);
   await fillFields(panel, { Reference: 'PED-2' });
-  await panel.route('**/admin/consignments', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
-
-  await getButton(panel, 'Create consignment').click();
-  await expect(panel.getByRole('alert')).toContainText('The server did not answer');
+  await submitWithLostResponse(panel, 'Create consignment', '/admin/consignments');
   await getButton(panel, 'Create consignment').click();
 
   await expect(getPageTitle(panel)).toHaveText(/^\d{4}-000002$/);
   expect((await company.admin.get('/consignments/search?q=PED-2')).consignments).toHaveLength(1);
 });
 
-test('an expired session asks for the password and keeps the form', async ({ panel, company }) => {
-  const { login, user } = company.admin;
+test('changes made after a lost response are saved by the retry', async ({ panel, company }) => {
+  const source = await company.createConsignment();
+  const newDriver = company.otherDriver.user;
+  await openPath(panel, `consignments/${source.id}/duplicate`);
+  await fillFields(panel, { Reference: 'PED-2' });
+  await submitWithLostResponse(panel, 'Create consignment', '/admin/consignments');
+
+  await fillFields(panel, { Packages: '30' });
+  await selectComboBoxOption(panel, 'Driver', newDriver.name);
+  await getButton(panel, 'Create consignment').click();
+
+  await expect(getPageTitle(panel)).toHaveText(/^\d{4}-000002$/);
+  expect((await company.admin.get('/consignments/search?q=PED-2')).consignments).toMatchObject([
+    { driverId: newDriver.id, goodsLines: [{ packages: 30 }] },
+  ]);
+});
+
+test("a retry after a lost response does not overwrite another admin's edit", async ({
+  panel,
+  company,
+}) => {
   await openPath(panel, 'vehicles/new');
   await fillFields(panel, { Plate: '4821 MKD' });
-  const otherAdmin = await company.addUser('admin', 'Pau Gil');
-  await otherAdmin.post(`/admin/users/${user.id}/password`, { password: login.password });
-  // Ends the panel's long poll, which is then refused.
-  await otherAdmin.post('/admin/vehicles', { plate: '7305 LRB' });
+  await submitWithLostResponse(panel, 'Save', '/admin/vehicles');
+  const [vehicle] = (await company.admin.get('/admin/vehicles')).vehicles;
+  await company.admin.put(`/admin/vehicles/${vehicle.id}`, { ...vehicle, plate: '7305 LRB' });
+
+  await fillFields(panel, { Plate: '1196 NBC' });
+  await getButton(panel, 'Save').click();
+
+  await expect(panel.getByRole('alert')).toContainText('Your earlier attempt did create this');
+  expect((await company.admin.get('/admin/vehicles')).vehicles).toMatchObject([
+    { plate: '7305 LRB' },
+  ]);
+});
+
+test('an expired session asks for the password and keeps the form', async ({ panel, company }) => {
+  const { login } = company.admin;
+  await openPath(panel, 'vehicles/new');
+  await fillFields(panel, { Plate: '4821 MKD' });
+  await expireAdminSession(company);
 
   await fillFields(panel, {
     'Company code': login.companyCode,

@@ -24,3 +24,12 @@ export const buildOrdersCsv = (...weights: string[]) =>
       (weight, index) => `PED-${index + 1};07/01/2027;B76543214;A28001238;Naranjas;26;${weight}`,
     ),
   ].join('\r\n');
+
+/** Ends the admin's sessions by resetting their password to its current value. */
+export async function expireAdminSession(company: TestCompany) {
+  const { login, user } = company.admin;
+  const otherAdmin = await company.addUser('admin', 'Pau Gil');
+  await otherAdmin.post(`/admin/users/${user.id}/password`, { password: login.password });
+  // Completes the panel's long poll, so that its next request is rejected.
+  await otherAdmin.post('/admin/vehicles', { plate: '7305 LRB' });
+}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
-import { saveRecord } from '../../api/queries';
 import { Section } from '../../common/Page';
 import { useGoBack } from '../../common/useGoBack';
 import { CollapsibleFields } from '../../forms/CollapsibleFields';
@@ -12,6 +11,7 @@ import { consignmentFormSchema, type ConsignmentValues } from './formSchema';
 import { GoodsFields } from './GoodsFields';
 import { PartyFields } from './PartyFields';
 import { StopFields } from './StopFields';
+import { useSaveConsignment } from './useSaveConsignment';
 
 function ConditionFields({ values }: { values: ConsignmentValues }) {
   const { t } = useTranslation();
@@ -59,6 +59,7 @@ interface Props {
 export function ConsignmentForm({ values, directory }: Props) {
   const { t } = useTranslation();
   const navigate = useNavigate();
+  const saveConsignment = useSaveConsignment();
   const isNew = values.version === undefined;
   const detailPath = `/consignments/${values.id}`;
   const goBack = useGoBack(isNew ? '/consignments' : detailPath);
@@ -68,7 +69,7 @@ export function ConsignmentForm({ values, directory }: Props) {
     <Form
       schema={consignmentFormSchema}
       values={values}
-      save={(body) => saveRecord('/admin/consignments', body)}
+      save={saveConsignment}
       submitLabel={t(isNew ? 'consignments.create' : 'common.save')}
       errorMessages={{ not_found: t('consignments.driverUnavailable') }}
       onSaved={isNew ? openDetail : goBack}

@@ -8,6 +8,8 @@ const en = {
   merge: 'Load their changes',
   conflict: 'Someone else saved "{{value}}" here. Saving replaces it.',
   conflicts: 'You both changed the same fields. Their values are shown beside yours.',
+  alreadyCreated:
+    'Your earlier attempt did create this, but your later changes could not all be saved. Open it from the list and check it.',
   download: 'Download',
   downloadFailed: 'The download failed',
   export: 'Export to Excel',
@@ -38,6 +40,8 @@ const es: typeof en = {
   merge: 'Cargar sus cambios',
   conflict: 'Otra persona ha guardado aquí «{{value}}». Si guardas, lo sustituyes.',
   conflicts: 'Habéis cambiado los mismos campos. Sus valores aparecen junto a los tuyos.',
+  alreadyCreated:
+    'Ya se creó en tu intento anterior, pero no se han podido guardar todos tus cambios posteriores. Ábrelo desde la lista y revísalo.',
   download: 'Descargar',
   downloadFailed: 'No se ha podido descargar',
   export: 'Exportar a Excel',
