@@ -3,6 +3,7 @@ import { isActive } from '@arriero/core/consignment/status';
 import { reflectsStep } from '@arriero/core/sync/applyStep';
 import type { Step } from '@arriero/core/sync/items';
 import { listExpenses } from '@/services/database/expenses';
+import { isVerdict } from '@/services/failure';
 import { stampOf } from '@/services/runtime';
 import { selectOpenConsignments } from '@/store/consignmentsSlice';
 import * as driving from '../phone/driving';
@@ -17,8 +18,13 @@ async function record(world: World, phone: SimulatedPhone, step: Step) {
   world.note(`${step.entity} step`, `${phone.name} ${step.payload.consignmentId} ${step.id}`);
   const entry = { step, confirmed: false };
   world.ledger.steps.push(entry);
-  await phone.services.work.recordSteps([step]);
-  entry.confirmed = true;
+  try {
+    await phone.services.work.recordSteps([step]);
+    entry.confirmed = true;
+  } catch (error) {
+    // After a restore, a pull can undo another phone's steps between the screen and the tap.
+    if (!isVerdict(error) || world.database.restoreCount === 0) throw error;
+  }
 }
 
 async function write(
