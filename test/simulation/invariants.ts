@@ -34,6 +34,7 @@ async function readServer(scope: CompanyScope) {
     (scope.db.selectFrom(table) as any)
       .selectAll()
       .where('companyId', '=', scope.companyId)
+      .orderBy('id')
       .execute();
   const trips = new Map<string, Trip>();
   for (const { id } of await rowsOf('consignment')) {
