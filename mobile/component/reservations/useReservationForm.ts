@@ -46,7 +46,9 @@ export function useReservationForm(consignment: Consignment, signer?: SignerRole
 
   const openNextScreen = useEffectEvent(() => {
     const consignmentId = consignment.id;
-    if (signer) navigation.goBack();
+    // A form restored after the app was killed has no pad below it in the stack.
+    const isPadOpen = navigation.getState().routes.some(({ name }) => name === 'SignaturePad');
+    if (isPadOpen) navigation.goBack();
     else if (findReceipt(consignment) && !FAILED_DELIVERY_REASONS.includes(reason))
       navigation.replace('SignaturePad', { consignmentId, role: 'consignee' });
     else navigation.popTo('ConsignmentDetail', { consignmentId });

@@ -105,5 +105,16 @@ for (const language of LANGUAGES) {
       await getImage(phone, /^PDF 1/).waitFor();
       await checkScreen('NoteViewer', documents.share);
     });
+
+    test('refused goods', async ({ phone, openSeededConsignment, checkScreen }) => {
+      await openSeededConsignment([
+        ...LOADING,
+        reserve({ reason: 'goods_refused' }),
+        sign('consignee'),
+      ]);
+      await checkScreen('Detail refused', delivery.failed);
+      await tapButtons(phone, delivery.deliver, delivery.deliver);
+      await checkScreen('ConfirmDelivery refused', delivery.goodsRefused.title);
+    });
   });
 }

@@ -154,6 +154,19 @@ test('the reservation form is restored after the app is killed with the camera o
   await expect(getField(phone, 'Details')).toHaveValue('2 pallets');
 });
 
+test('saving a restored form that was opened from the pad leads to the consignment', async ({
+  phone,
+  openSeededConsignment,
+}) => {
+  const consignment = await openSeededConsignment([startLoading]);
+  await tapButtons(phone, 'Shipper signature', 'Add reservation', 'Goods', 'Goods wet');
+  await openCamera(phone);
+
+  await phone.restart();
+  await tapButtons(phone, 'Save reservation');
+  await expect(getHeading(phone, consignment.number)).toBeVisible();
+});
+
 test('a PDF with the maximum photo count stays under the upload limit', async ({
   phone,
   company,
