@@ -53,7 +53,9 @@ export const accountRoutes: Routes = {
     ['admin'],
     ({ company, params, body }) => {
       const { user } = found(company.accounts.get(params.id!));
-      if (user.disabled && body.disabled === false) endLogins(company, user.id);
+      const isEnabledAgain = user.disabled && body.disabled === false;
+      const hasNewRole = body.role !== undefined && body.role !== user.role;
+      if (isEnabledAgain || hasNewRole) endLogins(company, user.id);
       Object.assign(user, body);
       company.announce(user.id);
       return user;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import type { HttpRequest } from '@/services/api/http';
 import { selectOpenConsignments } from '@/store/consignmentsSlice';
-import { selectLogin, selectPhase } from '@/store/sessionSlice';
+import { selectLogin, selectPhase, selectUser } from '@/store/sessionSlice';
 import { resumeLogin, signIn, signOut } from '@/store/sessionThunks';
 import { answer, htmlPage, lostReply } from '../fake-api/faults';
 import { addExpense } from './driving';
@@ -136,6 +136,30 @@ describe('a disabled driver', () => {
     await phone.run(resumeLogin(driver.login.password));
     expect(phone.select(selectLogin)).toBe('active');
     expect(phone.pending).toEqual([]);
+  });
+});
+
+describe('a driver whose role is changed to office', () => {
+  async function createRoleChange() {
+    const scenario = await driverWithJob();
+    const { admin, driver, otherDriver, newJob, phone } = scenario;
+    const otherDriversId = await newJob({ driverId: otherDriver.user.id });
+    await admin.send('PUT', `/admin/users/${driver.user.id}`, { role: 'office' });
+    await phone.sync();
+    return { ...scenario, otherDriversId };
+  }
+
+  test("does not store other drivers' consignments as their own", async () => {
+    const { phone, otherDriversId } = await createRoleChange();
+    expect(phone.shown(otherDriversId)).toBeUndefined();
+  });
+
+  test('gets the new role given the password', async () => {
+    const { phone, driver } = await createRoleChange();
+    await phone.run(resumeLogin(driver.login.password));
+    expect(phone.select(selectLogin)).toBe('active');
+    expect(phone.select(selectUser)?.role).toBe('office');
+    expect(phone.select(selectOpenConsignments)).toEqual([]);
   });
 });
 

@@ -180,10 +180,15 @@ describe("the panel's sign-in", () => {
 });
 
 describe('administration', () => {
-  test('a role change takes effect on the next request', async () => {
+  test("a role change ends the user's logins", async () => {
     await editUser(company.office, { role: 'driver' });
-    const reply = await company.office.request('GET', '/positions/latest');
-    expect(reply).toMatchObject(refusal(403, 'forbidden'));
+    expect(await requestPull(company.office)).toMatchObject(refusal(401, 'unauthenticated'));
+    expect(await requestRenewal(company.office)).toMatchObject(refusal(401, 'unauthenticated'));
+  });
+
+  test('an edit that keeps the role ends no login', async () => {
+    await editUser(company.office, { name: 'Luis Gil', role: 'office' });
+    expect(await requestPull(company.office)).toMatchObject(OK);
   });
 
   test.each([{ disabled: true }, { role: 'office' }])(

@@ -58,9 +58,7 @@ export class Sessions {
   signIn(request: LoginRequest): Promise<void> {
     return this.inTurn(async () => {
       if (this.current) return;
-      const session = await this.authenticate(request);
-      await this.vault.writeSession(session);
-      await this.open(session);
+      await this.startSession(await this.authenticate(request));
     });
   }
 
@@ -72,6 +70,11 @@ export class Sessions {
     if (session.user.id !== user.id) {
       this.revoke(session);
       throw new Refusal('wrong_credentials', 'That e-mail now belongs to another user');
+    }
+    if (session.user.role !== user.role) {
+      // The open services and the stored records are those of the previous role.
+      await this.signOut();
+      return this.inTurn(() => this.startSession(session));
     }
     await login.adopt(session);
     void sync.syncNow();
@@ -107,6 +110,11 @@ export class Sessions {
     this.api
       .request({ method: 'POST', path: '/auth/logout', json: { refreshToken } }, z.unknown())
       .catch(() => undefined);
+  }
+
+  private async startSession(session: StoredSession): Promise<void> {
+    await this.vault.writeSession(session);
+    await this.open(session);
   }
 
   private async open(session: StoredSession): Promise<void> {

@@ -73,7 +73,9 @@ export async function editUser(
     .executeTakeFirstOrThrow(() => new Refusal('last_admin', 'A company needs one active admin'));
 
   // A disabled user's logins are kept only to tell their phones why; none comes back to life.
-  if (before.disabled && !disabled) await deleteSessions(scope, id).execute();
+  const isEnabledAgain = before.disabled && !disabled;
+  // A phone stores and syncs by the role that it signed in with, so a login never changes role.
+  if (isEnabledAgain || role !== before.role) await deleteSessions(scope, id).execute();
   await recordChanges(scope, [{ audience: id, entity: 'profile', id }]);
   return user;
 }
