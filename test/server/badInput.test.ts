@@ -221,6 +221,16 @@ test(
   },
 );
 
+test('an opening whose revision would overflow on its next edit is refused', async () => {
+  const consignment = {
+    ...(await world.createConsignment()),
+    id: randomUUID(),
+    revision: 999_999_999,
+  };
+  const [result] = await push(world.driver, recoverySteps(consignment, randomUUID));
+  expect(result.error.message).toContain('payload.revision');
+});
+
 test('a file is what its bytes say, up to the limit and no further', async () => {
   const { driver } = world;
   const { fileId } = await driver.post('/files', fileForm(uniquePng(), 'note.pdf'));

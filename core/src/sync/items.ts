@@ -27,6 +27,9 @@ const item = <Entity extends string, const Op extends string, Payload extends z.
 const { number, source, revision, amendments, timeline } = consignmentSchema.shape;
 const happening = z.object({ consignmentId: id, at: instant });
 
+/** Far below `count`'s maximum: a revision incremented past that would fail every reply. */
+const MAX_OPENING_REVISION = 1_000_000;
+
 /** A scanned draft, or a consignment that a restored server has lost. */
 const openingStep = item(
   'consignment',
@@ -34,7 +37,7 @@ const openingStep = item(
   happening.extend({
     number,
     source,
-    revision: revision.default(1),
+    revision: revision.max(MAX_OPENING_REVISION).default(1),
     terms: termsSchema,
     scanFileId: optional(digest),
     copyToken: optional(linkTokenSchema),
