@@ -141,6 +141,13 @@ test('content that is not what was hashed is refused, and kept only for its own 
   expect(keepRefusedStep(loading, step, problem, contextOf(IVAN)).events).toEqual([]);
 });
 
+test("another driver's refused work is not kept, whatever version it claims", () => {
+  const consignment = assignedConsignment();
+  const step = { ...reserve()(consignment, IVAN), version: consignment.version + 1 };
+  const problem = refusalOf(() => receive(consignment, [step], IVAN));
+  expect(keepRefusedStep(consignment, step, problem, contextOf(IVAN)).events).toEqual([]);
+});
+
 test("the saved signature fills only the driver's box", () => {
   const imageFileId = digestOf('saved');
   const files = new Map([[imageFileId, { type: 'image/png', savedSignature: true }]]);

@@ -105,8 +105,9 @@ function editDraft(change: ChangeBuilder, terms: Terms): void {
 }
 
 /** No document prints a consignment's id, so its id and link token together come from a pull. */
-const hasLinkToken = ({ copyUrl }: Consignment, { payload }: StepOf<'consignment'>): boolean =>
-  copyUrl !== null && tokenOfLink(copyUrl) === payload.copyToken;
+const hasLinkToken = ({ copyUrl, decaUrl }: Consignment, { payload }: StepOf<'consignment'>) =>
+  (copyUrl !== null && tokenOfLink(copyUrl) === payload.copyToken) ||
+  (decaUrl !== null && tokenOfLink(decaUrl) === payload.decaToken);
 
 /** The restored server has the consignment, but not its handover to this driver. */
 function rejoinCustody(
@@ -263,11 +264,8 @@ export function keepRefusedStep(
   { driver, now }: StepContext,
 ): Change {
   const change = new ChangeBuilder(consignment, timeOfStep(step));
-  // A version ahead of the server's means a restore, which may have lost the handover too.
-  const mayHaveHeldIt =
-    step.version > consignment.version ||
-    consignment.custody.some(({ driverId }) => driverId === driver.id);
-  if (isSignedWork(step) && mayHaveHeldIt) {
+  const isInCustody = consignment.custody.some(({ driverId }) => driverId === driver.id);
+  if (isSignedWork(step) && isInCustody) {
     change.flag('work_refused').record('work_refused', { item: step, problem });
   }
   return change.finish(now);

@@ -36,6 +36,15 @@ describe('a handover that a restore lost', () => {
     });
   });
 
+  test("is repeated by the control document's link once the copy link is revoked", () => {
+    const decaUrl = `https://arriero.example/deca/${'d'.repeat(32)}`;
+    const recovered = receiveIvansRecovery(
+      { ...backup, decaUrl },
+      { ...phoneCopy, decaUrl, copyUrl: null },
+    );
+    expect(recovered.driverId).toBe(IVAN.id);
+  });
+
   test('does not undo a later handover', () => {
     const thirdDriver = { id: randomUUID(), name: 'Rui Costa' };
     const { consignment } = assignConsignment(backup, thirdDriver, { at: EVENING, reason: null });
