@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { saveSignature } from '@/store/sessionThunks';
+import { resumeLogin, saveSignature, signIn, signOut } from '@/store/sessionThunks';
 import { digestOf } from '../samples/consignments';
 import { uniquePng } from '../support/files';
-import { addExpense, editDraft, LOAD, perform, scanDraft, sign, UNLOAD } from './driving';
+import { addExpense, editDraft, LOAD, perform, reserve, scanDraft, sign, UNLOAD } from './driving';
 import { driverWithJob } from './haulier';
 import { isPush } from './requests';
 
@@ -96,6 +96,27 @@ describe('after the server is restored from an older backup', () => {
 
       expect(await panel.read(id)).toMatchObject({ status: 'delivered', docHash, signatures });
       expect(reliefPhone.pending).toEqual([]);
+    },
+  );
+
+  test.each(['in the backup', 'created since'])(
+    'a trip %s comes back whole though its driver signed out and in after loading',
+    async (origin) => {
+      const { phone, panel, driver, newJob, restoreBackup, ...backedUp } =
+        await createBackedUpCompany();
+      const id = origin === 'in the backup' ? backedUp.id : await newJob();
+      await phone.sync();
+      await perform(phone, id, [reserve, ...LOAD]);
+      await phone.run(signOut());
+      await phone.run(signIn(driver.login));
+      await perform(phone, id, UNLOAD);
+      const { docHash, signatures, reservationEntries } = phone.shown(id);
+      restoreBackup();
+
+      await phone.run(resumeLogin(driver.login.password));
+
+      expect(await panel.read(id)).toMatchObject({ docHash, signatures, reservationEntries });
+      expect(phone.pending).toEqual([]);
     },
   );
 

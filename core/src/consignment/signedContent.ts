@@ -32,10 +32,17 @@ export const reservationsAddedAfter = (
 ): Reservation[] =>
   consignment.reservationEntries.filter((entry) => !signature.reservationIds.includes(entry.id));
 
-/** Compares hashes, not times, because the phone's and the server's clocks may disagree. */
-export function hasSignedCurrentTerms(consignment: Consignment, signature: Signature): boolean {
+/** The current terms, with the reservations that this signer was shown. */
+export function rebuildSignedContent(
+  consignment: Consignment,
+  signature: Signature,
+): SignedContent {
   const reservations = signature.reservationIds.flatMap((reservationId) =>
     consignment.reservationEntries.filter((entry) => entry.id === reservationId),
   );
-  return hashContent({ ...signedContentOf(consignment), reservations }) === signature.contentHash;
+  return { ...signedContentOf(consignment), reservations };
 }
+
+/** Compares hashes, not times, because the phone's and the server's clocks may disagree. */
+export const hasSignedCurrentTerms = (consignment: Consignment, signature: Signature): boolean =>
+  hashContent(rebuildSignedContent(consignment, signature)) === signature.contentHash;

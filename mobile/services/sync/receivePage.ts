@@ -6,7 +6,7 @@ import { readProgress, writeProgress } from '@/services/database/keyValues';
 import { confirm } from '@/services/database/unconfirmed';
 import { stepContextOf, type SyncContext } from './context';
 import { receiveExpense, receiveProfile } from './ownRecords';
-import { beginRecovery, resendJournal, resendMissingSteps } from './recovery';
+import { beginRecovery, resendJournal, resendMissingSteps, seedJournal } from './recovery';
 import { receiveCopy, receiveWithdrawal } from './serverCopies';
 
 /** Stores one page of a pull together with its cursor, so a kill repeats it or keeps it whole. */
@@ -19,6 +19,7 @@ export async function receivePage(context: SyncContext, tx: Transaction, page: P
   const stepContext = await stepContextOf(context, tx);
   for (const copy of page.consignments) {
     if (await confirm(tx, copy.id)) await resendMissingSteps(tx, copy);
+    await seedJournal(context, tx, copy);
     // On a phone's first pull everything is new, so nothing is pointed out.
     await receiveCopy(tx, copy, stepContext, { announce: hasPulled });
   }

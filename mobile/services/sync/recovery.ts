@@ -1,7 +1,9 @@
 import { consignmentSchema, type Consignment } from '@arriero/core/consignment/consignment';
+import { hasEnded } from '@arriero/core/consignment/status';
 import { sameContent } from '@arriero/core/hashing';
 import { reflectsStep } from '@arriero/core/sync/applyStep';
 import { isSignedWork, isStep, type Step, type SyncItem } from '@arriero/core/sync/items';
+import { rebuildSteps } from '@arriero/core/sync/rebuildSteps';
 import { recoverySteps } from '@arriero/core/sync/steps';
 import {
   findConsignment,
@@ -26,6 +28,20 @@ import { includesEntry, receiveCopy } from './serverCopies';
 export async function beginRecovery(tx: Transaction): Promise<void> {
   await doubtEverything(tx);
   await clearDirectory(tx);
+}
+
+/** A trip begun on another phone, or before a sign-out, has no journal here to recover it from. */
+export async function seedJournal(
+  { user, runtime }: SyncContext,
+  tx: Transaction,
+  copy: Consignment,
+): Promise<void> {
+  // The files of an ended consignment are not downloaded, so its steps could not be sent.
+  if (hasEnded(copy.status) || (await findConsignment(tx, copy.id))) return;
+  for (const step of rebuildSteps(copy, user.id, runtime.newId)) {
+    await addToJournal(tx, step, 'end');
+    await setServerVersion(tx, step.id, copy.version);
+  }
 }
 
 /** Makes `items` the record's whole queue, which also lifts its refusals. */
