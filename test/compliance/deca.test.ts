@@ -132,6 +132,11 @@ test('an international trip has none, and a draft gets one when it is assigned',
   expect((await read(await withDeca(company.admin, draft))).text).toContain(draft.number);
 });
 
+test('a trip between Spanish parties gets a DeCA when its stops have no country', async () => {
+  const consignment = await issue({ loadCountry: '', unloadCountry: '' });
+  expect((await read(consignment)).text).toContain(consignment.number);
+});
+
 test('the most goods lines allowed are all printed', async () => {
   const goodsLines = Array.from({ length: 200 }, (_, at) =>
     sampleGoodsLine({ description: `Partida ${at + 1}` }),

@@ -44,6 +44,10 @@ export const placeTerms = <At extends Stop>(stop: At, place: Place) =>
 export const formatAddress = ({ address, postcode, town, country }: Address): string =>
   [address, `${postcode} ${town}`.trim(), country].filter(Boolean).join(', ');
 
+/** The country of a stop whose own is blank, as it usually is on a domestic paper note. */
+export const getDefaultStopCountry = (party: { country?: string }): string => party.country || 'ES';
+
 /** Both places are in Spain, so Spanish law governs the trip instead of the CMR Convention. */
 export const isDomestic = (terms: Terms): boolean =>
-  terms.loadCountry === 'ES' && terms.unloadCountry === 'ES';
+  (terms.loadCountry || getDefaultStopCountry(terms.shipper)) === 'ES' &&
+  (terms.unloadCountry || getDefaultStopCountry(terms.consignee)) === 'ES';

@@ -1,11 +1,16 @@
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { formatAddress, type Address, type Stop } from '@arriero/core/consignment/places';
+import {
+  formatAddress,
+  getDefaultStopCountry,
+  type Address,
+  type Stop,
+} from '@arriero/core/consignment/places';
 import type { Client } from '@arriero/core/directory/records';
 import { addressValues, partyValues } from '@arriero/core/scan/draft/form';
 import { mayBeAt, suggestClients } from '@arriero/core/scan/draft/suggestions';
-import { getDefaultStopCountry, PARTY_AT } from '@arriero/core/scan/draft/terms';
+import { PARTY_AT } from '@arriero/core/scan/draft/terms';
 import { Button } from '@/component/common/Button';
 import { Section } from '@/component/common/Section';
 import { AddressFields } from './AddressFields';

@@ -1,4 +1,10 @@
-import { formatAddress, placeOf, placeTerms, type Stop } from '../../consignment/places';
+import {
+  formatAddress,
+  getDefaultStopCountry,
+  placeOf,
+  placeTerms,
+  type Stop,
+} from '../../consignment/places';
 import { termsSchema, type Party, type Terms } from '../../consignment/terms';
 import type { Client, Vehicle } from '../../directory/records';
 import type { Draft } from './form';
@@ -9,15 +15,6 @@ export interface Directory {
 }
 
 export const PARTY_AT = { load: 'shipper', unload: 'consignee' } as const;
-
-const HOME_COUNTRY = 'ES';
-
-/**
- * The country of a stop whose own is blank. Domestic notes rarely state one, and `isDomestic`,
- * which decides whether a DeCA is required, needs both.
- */
-export const getDefaultStopCountry = (party: { country?: string }): string =>
-  party.country || HOME_COUNTRY;
 
 export const fillStopCountries = (terms: Terms): Terms => ({
   ...terms,
