@@ -28,7 +28,7 @@ export const useSession = () => useSyncExternalStore(subscribe, () => session);
 /** A full page load discards the previous user's cached data and form state. */
 const reloadPanel = () => location.assign(import.meta.env.BASE_URL);
 
-function isAuthError(error: unknown): boolean {
+export function isAuthError(error: unknown): boolean {
   const code = getErrorCode(error);
   return code === 'unauthenticated' || code === 'user_disabled' || code === 'forbidden';
 }

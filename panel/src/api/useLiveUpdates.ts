@@ -3,6 +3,7 @@ import { LIMITS } from '@arriero/core/limits';
 import { pullReplySchema, type PullReply } from '@arriero/core/sync/pull';
 import { useQuery } from '@tanstack/react-query';
 import { invalidatePath, requestJson } from './queries';
+import { isAuthError } from './session';
 
 const POLL_INTERVAL_MS = 250;
 const RETRY_INTERVAL_MS = 5000;
@@ -41,11 +42,11 @@ async function pollChanges(since: string | undefined, signal: AbortSignal): Prom
 
 /** Long-polls the change feed while the tab is visible. */
 export function useLiveUpdates(): { isInterrupted: boolean } {
-  const { isError } = useQuery({
+  const { error } = useQuery({
     queryKey: ['cursor'],
     queryFn: ({ client, queryKey, signal }) =>
       pollChanges(client.getQueryData<string>(queryKey), signal),
     refetchInterval: ({ state }) => (state.error ? RETRY_INTERVAL_MS : POLL_INTERVAL_MS),
   });
-  return { isInterrupted: isError };
+  return { isInterrupted: error !== null && !isAuthError(error) };
 }

@@ -42,7 +42,12 @@ export const linkRoutes: Routes = async (app) => {
         if (!file)
           return reply
             .type(PAGE)
-            .send(noticePage(status === 'cancelled' ? 'cancelled' : 'notYet', number));
+            .send(
+              noticePage(
+                status === 'cancelled' ? 'cancelled' : 'notYet',
+                `${DOCUMENT[kind]} ${number}`,
+              ),
+            );
         return reply
           .type(file.type)
           .header(

@@ -176,3 +176,8 @@ test('a reservation appears in the open detail with its photo', async ({ panel, 
     4,
   );
 });
+
+test('a truncated consignment URL shows the not-found page', async ({ panel }) => {
+  await openPath(panel, 'consignments/3f2a');
+  await expect(getPageTitle(panel)).toHaveText('Page not found');
+});
