@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ImageResizeMode } from 'react-native';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { StoredImage } from './StoredImage';
@@ -8,12 +9,13 @@ import { Touchable } from './Touchable';
 interface Props {
   fileId: string;
   label: string;
+  resizeMode?: ImageResizeMode;
   /** Gives the thumbnail its size. */
   className: string;
 }
 
 /** A stored photo's thumbnail, which opens larger. */
-export function Photo({ fileId, label, className }: Props) {
+export function Photo({ fileId, label, resizeMode = 'cover', className }: Props) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const close = () => setOpen(false);
@@ -24,7 +26,7 @@ export function Photo({ fileId, label, className }: Props) {
         <StoredImage
           fileId={fileId}
           label={label}
-          resizeMode="cover"
+          resizeMode={resizeMode}
           className="flex-1 rounded-xl bg-tile"
         />
       </Touchable>

@@ -5,9 +5,9 @@ import { Banner } from '@/component/common/Banner';
 import { Button } from '@/component/common/Button';
 import { ButtonRow } from '@/component/common/ButtonRow';
 import { FieldNote } from '@/component/common/FieldNote';
+import { Photo } from '@/component/common/Photo';
 import { RoundButton } from '@/component/common/RoundButton';
 import { Section } from '@/component/common/Section';
-import { StoredImage } from '@/component/common/StoredImage';
 import { Text } from '@/component/common/Text';
 import { useDevice } from '@/context/DeviceContext';
 import { usePhotos, type PhotosOfForm } from './usePhotos';
@@ -22,28 +22,22 @@ export function PhotoField<Values extends FieldValues, Output>({
 
   return (
     <Section title={label}>
-      {fileIds.length > 0 && (
-        <View className="-m-1 flex-row flex-wrap">
-          {fileIds.map((fileId, at) => (
-            <View key={fileId} className="w-1/2 grow p-1">
-              <StoredImage
-                fileId={fileId}
-                label={t('reservations.photo.numbered', { number: at + 1 })}
-                resizeMode={fileIds.length > 1 ? 'cover' : 'contain'}
-                className="h-40 rounded-2xl bg-tile"
-              />
-              <View className="absolute right-2 top-2">
-                <RoundButton
-                  variant="outline"
-                  icon="trash"
-                  label={t('reservations.photo.remove', { number: at + 1 })}
-                  onPress={() => remove(fileId)}
-                />
-              </View>
-            </View>
-          ))}
+      {fileIds.map((fileId, index) => (
+        <View key={fileId} className="flex-row items-center gap-2">
+          <Photo
+            fileId={fileId}
+            label={t('reservations.photo.numbered', { number: index + 1 })}
+            resizeMode="contain"
+            className="h-36 flex-1"
+          />
+          <RoundButton
+            variant="outline"
+            icon="trash"
+            label={t('reservations.photo.remove', { number: index + 1 })}
+            onPress={() => remove(fileId)}
+          />
         </View>
-      )}
+      ))}
       <FieldNote text={error} />
       {isCameraDenied && (
         <Banner
