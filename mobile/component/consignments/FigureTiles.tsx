@@ -17,9 +17,10 @@ function Tile({ icon, figure }: { icon: IconName; figure: string }) {
 
 export function FigureTiles({ consignment }: { consignment: Consignment }) {
   const summary = useSummary();
+  const packages = summary.describePackages(consignment);
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Tile icon="pallet" figure={summary.packages(consignment)} />
+      {packages ? <Tile icon="pallet" figure={packages} /> : null}
       <Tile icon="weight-hanging" figure={summary.weight(consignment)} />
       {consignment.plate ? <Tile icon="truck" figure={consignment.plate} /> : null}
     </View>

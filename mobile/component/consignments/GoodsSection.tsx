@@ -17,7 +17,7 @@ function Line({ line }: { line: GoodsLine }) {
       <Text weight="bold">{line.description}</Text>
       <Text size="small">
         {dotted(
-          summary.packages(load),
+          summary.describePackages(load),
           summary.weight(load),
           line.marks && t('detail.marks', { marks: line.marks }),
         )}

@@ -15,12 +15,15 @@ export function useSummary() {
   const { t } = useTranslation();
   const format = useFormat();
 
-  function packages({ goodsLines }: Load) {
+  /** For bulk goods, which have no package count, returns only the packaging, or ''. */
+  function describePackages({ goodsLines }: Load) {
     const count = goodsTotals(goodsLines).packages;
     const amount = format.number(count);
-    const [packaging, ...others] = new Set(goodsLines.map((line) => line.packaging));
-    return packaging && others.length === 0
-      ? `${amount} ${packaging}`
+    const [packaging = '', ...others] = new Set(goodsLines.map((line) => line.packaging));
+    const commonPackaging = others.length === 0 ? packaging : '';
+    if (count === 0) return commonPackaging;
+    return commonPackaging
+      ? `${amount} ${commonPackaging}`
       : t('consignments.packages', { count, amount });
   }
 
@@ -36,8 +39,8 @@ export function useSummary() {
 
   const describeLoad = (load: Load) =>
     load.goodsLines.length > 0
-      ? dotted(describeGoods(load), packages(load), weight(load))
+      ? dotted(describeGoods(load), describePackages(load), weight(load))
       : describeGoods(load);
 
-  return { route, packages, weight, describeGoods, describeLoad };
+  return { route, describePackages, weight, describeGoods, describeLoad };
 }

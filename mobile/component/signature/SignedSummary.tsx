@@ -26,7 +26,9 @@ export function SignedSummary({ consignment }: { consignment: Consignment }) {
         {summary.describeGoods(consignment)}
         <AdrSuffix goodsLines={goodsLines} />
       </Text>
-      <Text size="small">{dotted(summary.packages(consignment), summary.weight(consignment))}</Text>
+      <Text size="small">
+        {dotted(summary.describePackages(consignment), summary.weight(consignment))}
+      </Text>
       {reservationEntries.length === 0 && (
         <Text size="small" color="soft">
           {WORDS.noReservations[language]}

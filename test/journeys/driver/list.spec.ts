@@ -1,4 +1,4 @@
-import { DOMESTIC, LOADING, UNLOADING } from '../../samples/consignments';
+import { DOMESTIC, LOADING, sampleGoodsLine, UNLOADING } from '../../samples/consignments';
 import { decide } from '../../support/work';
 import { openConsignment, openTab, tapButtons } from './actions';
 import { expect, FUTURE_DATE, PAST_DATE, test } from './fixtures';
@@ -76,4 +76,15 @@ test('History is searchable by town', async ({ phone, company, seedConsignment }
   await getField(phone, 'Search').fill('geta');
   await expect(getCard(phone, toLyon)).toBeHidden();
   await expect(getCard(phone, toGetafe)).toBeVisible();
+});
+
+test('bulk goods are listed without a package count', async ({
+  phone,
+  company,
+  seedConsignment,
+}) => {
+  const goodsLines = [sampleGoodsLine({ description: 'Trigo', packages: 0, packaging: '' })];
+  const consignment = await seedConsignment([], { goodsLines });
+  await phone.signIn(company.driver.login);
+  await expect(getCard(phone, consignment)).toContainText('Trigo · 22,400 kg');
 });
