@@ -149,9 +149,9 @@ async function checkPhone(server: Server, world: World, phone: SimulatedPhone): 
   const views = await database.read((sql) =>
     listViews(sql, [...world.officeIds, ...world.scannedIds]),
   );
-  // A lost consignment that was cancelled unsigned is not worth recovering.
+  // A cancelled job with no signed work is not recovered, and stays in the phone's history.
   const isLostCancellation = ({ id, status }: Consignment) =>
-    status === 'cancelled' && !server.trips.has(id);
+    world.database.restoreCount > 0 && status === 'cancelled' && !(id in byId(mine));
   const held = views
     .filter(({ hold, shown }) => hold !== 'withdrawn' && !isLostCancellation(shown))
     .map(({ shown }) => shown);
