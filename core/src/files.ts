@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { digest } from './fields';
 
-export const IMAGE_TYPES = ['image/png', 'image/jpeg'] as const;
+const IMAGE_TYPES = ['image/png', 'image/jpeg'] as const;
 export const FILE_TYPES = [...IMAGE_TYPES, 'application/pdf'] as const;
 export type FileType = (typeof FILE_TYPES)[number];
 

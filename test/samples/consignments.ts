@@ -16,7 +16,7 @@ import {
 } from '@arriero/core/sync/steps';
 
 export const MORNING = '2027-01-07T08:00:00.000+01:00';
-export const COMPANY_ID = randomUUID();
+const COMPANY_ID = randomUUID();
 export const ANA: Driver = { id: randomUUID(), name: 'Ana Ruiz' };
 export const IVAN: Driver = { id: randomUUID(), name: 'Иван Петров' };
 

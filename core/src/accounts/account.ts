@@ -8,7 +8,7 @@ export const PASSWORD_MIN_LENGTH = 10;
 const typedPassword = z.string().min(1).max(200);
 export const newPasswordSchema = typedPassword.min(PASSWORD_MIN_LENGTH);
 
-export const emailSchema = requiredText(254).toLowerCase().check(z.email());
+const emailSchema = requiredText(254).toLowerCase().check(z.email());
 
 export const userSchema = z.object({
   id,

@@ -39,7 +39,6 @@ export const companyDetailsSchema = companySchema.omit({ id: true, code: true })
     'Expected a zone such as Europe/Madrid',
   ),
 });
-export type CompanyDetails = z.infer<typeof companyDetailsSchema>;
 
 export const companyRecordSchema = companySchema.extend({ version: count });
 export type CompanyRecord = z.infer<typeof companyRecordSchema>;

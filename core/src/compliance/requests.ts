@@ -8,7 +8,6 @@ export const complianceReplySchema = z.object({
   /** Empty when the audit chain and every hash verify. */
   faults: z.array(faultSchema),
 });
-export type ComplianceReply = z.infer<typeof complianceReplySchema>;
 
 export const revokeRequestSchema = z.object({ kind: linkKindSchema });
 

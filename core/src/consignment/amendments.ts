@@ -4,7 +4,7 @@ import { formatAddress, placeOf } from './places';
 import { pickTerms, termsSchema, type Terms } from './terms';
 
 /** The terms that the office may still change once the note is signed. */
-export const amendableTermsSchema = termsSchema.pick({
+const amendableTermsSchema = termsSchema.pick({
   vehicleId: true,
   plate: true,
   trailerPlate: true,

@@ -7,7 +7,6 @@ import { contactFields, plate, termsSchema } from './terms';
 
 /** The carrier is always the company itself, so the server fills it in. */
 export const officeTermsSchema = termsSchema.omit({ carrier: true });
-export type OfficeTerms = z.infer<typeof officeTermsSchema>;
 
 /** Repeating a request with the same `id` creates nothing twice. */
 export const createRequestSchema = officeTermsSchema.extend({

@@ -35,7 +35,7 @@ export const reservationReasonSchema = z.enum([
 export type ReservationReason = z.infer<typeof reservationReasonSchema>;
 
 /** Reasons that mean nothing without the value that was found. */
-export const MEASURED_REASONS: readonly ReservationReason[] = [
+const MEASURED_REASONS: readonly ReservationReason[] = [
   'count_differs',
   'weight_differs',
   'trailer_differs',

@@ -45,4 +45,3 @@ export const latestPositionsSchema = z.object({
   /** The server's clock, so that ages are right whatever the reader's says. */
   now: instant,
 });
-export type LatestPositions = z.infer<typeof latestPositionsSchema>;

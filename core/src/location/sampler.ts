@@ -3,7 +3,7 @@ import type { Consignment } from '../consignment/consignment';
 import { isActive } from '../consignment/status';
 import { FRESH_MS, isAccurate, isFresh, type Fix } from './fix';
 
-export const SAMPLE_INTERVAL_MS = 60_000;
+const SAMPLE_INTERVAL_MS = 60_000;
 export const SAMPLE_DISTANCE_M = 200;
 
 export type Trip = Pick<Consignment, 'id' | 'status'>;

@@ -30,7 +30,7 @@ export interface PendingWork {
 const kindOf = ({ entity }: OutboxItem): PendingWork['kind'] =>
   entity === 'expense' || entity === 'savedSignature' || entity === 'note' ? entity : 'consignment';
 
-export async function listPendingWork(sql: Sql): Promise<PendingWork[]> {
+async function listPendingWork(sql: Sql): Promise<PendingWork[]> {
   const byRecord = new Map<string, PendingWork>();
   for (const { item, number, attempts, lastTriedAt, lastError, refusal } of await listOutbox(sql)) {
     const id = recordIdOf(item);
