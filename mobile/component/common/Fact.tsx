@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 
@@ -8,7 +9,7 @@ interface Props {
 }
 
 /** A named value to read, usually inside a `RowGroup`. */
-export function Fact({ label, value, detail }: Props) {
+export const Fact = memo(function Fact({ label, value, detail }: Props) {
   return (
     <View accessible className="py-2.5">
       <Text size="small" color="soft">
@@ -18,4 +19,4 @@ export function Fact({ label, value, detail }: Props) {
       {detail ? <Text size="small">{detail}</Text> : null}
     </View>
   );
-}
+});

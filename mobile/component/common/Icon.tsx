@@ -1,4 +1,5 @@
 import FontAwesome6 from '@expo/vector-icons/FontAwesome6';
+import { memo } from 'react';
 import { colors, type Color } from '@/utils/colors';
 
 /** The name of a free Font Awesome 6 icon. */
@@ -12,8 +13,8 @@ interface Props {
 }
 
 /** Always beside a word or inside a labelled control, so screen readers skip it. */
-export function Icon({ name, size = 20, color = 'ink', outline = false }: Props) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'ink', outline = false }: Props) {
   return (
     <FontAwesome6 name={name} size={size} color={colors[color]} solid={!outline} aria-hidden />
   );
-}
+});

@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { memo } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 const SIZES = {
@@ -30,7 +31,7 @@ interface Props extends TextProps {
 }
 
 /** `className` is for layout and alignment; size, weight and colour have their own props. */
-export function Text({
+export const Text = memo(function Text({
   size = 'body',
   weight = 'medium',
   color = 'ink',
@@ -43,4 +44,4 @@ export function Text({
       {...props}
     />
   );
-}
+});

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
-import { useSyncExternalStore } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 import { tapGuard } from './tapGuard';
+import { useIsTapGuarded } from './useIsTapGuarded';
 
 interface Props extends Omit<PressableProps, 'onPress' | 'style'> {
   onPress: () => unknown;
@@ -9,7 +9,7 @@ interface Props extends Omit<PressableProps, 'onPress' | 'style'> {
 
 /** The base of every control: large enough for a glove, dims when pressed, ignores a double tap. */
 export function Touchable({ onPress, className, ...props }: Props) {
-  const isGuarded = useSyncExternalStore(tapGuard.subscribe, tapGuard.isUp);
+  const isGuarded = useIsTapGuarded();
 
   function press() {
     // The second tap can arrive before the controls have been drawn as guarded.

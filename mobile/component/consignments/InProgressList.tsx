@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/component/common/EmptyState';
 import { Loading } from '@/component/common/Loading';
@@ -27,10 +28,14 @@ function NothingToday() {
   );
 }
 
-export function InProgressList({ today }: { today: string }) {
+interface AgendaProps {
+  open: ReturnType<typeof selectOpenConsignments>;
+  notices: ReturnType<typeof selectNotices>;
+  today: string;
+}
+
+const Agenda = memo(function Agenda({ open, notices, today }: AgendaProps) {
   const { t } = useTranslation();
-  const open = useAppSelector(selectOpenConsignments);
-  const notices = useAppSelector(selectNotices);
   const { due, upcoming } = agendaOf(open, today);
   // News of open work is on its card. What has left the list needs a banner to be noticed.
   const departures = notices.filter(({ consignment }) => !open.includes(consignment));
@@ -62,4 +67,11 @@ export function InProgressList({ today }: { today: string }) {
       }
     />
   );
+});
+
+/** Stays mounted under the detail screen, so its updates are deferred to let that paint first. */
+export function InProgressList({ today }: { today: string }) {
+  const open = useDeferredValue(useAppSelector(selectOpenConsignments));
+  const notices = useDeferredValue(useAppSelector(selectNotices));
+  return <Agenda open={open} notices={notices} today={today} />;
 }
