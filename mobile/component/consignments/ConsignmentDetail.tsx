@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Consignment } from '@arriero/core/consignment/consignment';
 import { isActive, nextAction } from '@arriero/core/consignment/status';
@@ -35,6 +36,8 @@ function Detail({ consignment, driverId }: { consignment: Consignment; driverId:
   // The next stop comes first, so that a small phone shows its buttons without scrolling.
   const stops =
     status === 'in_transit' ? (['unload', 'load'] as const) : (['load', 'unload'] as const);
+  // The note's sections are below the fold, so a step's result is painted before they update.
+  const deferredConsignment = useDeferredValue(consignment);
   useKeepAwake(next !== null && isActive(status));
 
   const inspection = status !== 'draft' && (
@@ -65,7 +68,7 @@ function Detail({ consignment, driverId }: { consignment: Consignment; driverId:
       ) : null}
       <FigureTiles consignment={consignment} />
       {next && status !== 'draft' && <Paperwork consignment={consignment} driverId={driverId} />}
-      <NoteSections consignment={consignment} />
+      <NoteSections consignment={deferredConsignment} />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Consignment } from '@arriero/core/consignment/consignment';
 import { currentSignatures } from '@arriero/core/consignment/signature';
@@ -10,8 +11,8 @@ import { ReservationsSection } from './ReservationsSection';
 import { SignaturesSection } from './SignaturesSection';
 import { TransportSection } from './TransportSection';
 
-/** All that the note says beyond its two stops, to read and not to change. */
-export function NoteSections({ consignment }: { consignment: Consignment }) {
+/** The read-only sections below the two stops. */
+export const NoteSections = memo(function NoteSections({ consignment }: { consignment: Consignment }) {
   const { t } = useTranslation();
   return (
     <>
@@ -28,4 +29,4 @@ export function NoteSections({ consignment }: { consignment: Consignment }) {
       )}
     </>
   );
-}
+});
