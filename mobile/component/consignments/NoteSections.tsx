@@ -12,7 +12,11 @@ import { SignaturesSection } from './SignaturesSection';
 import { TransportSection } from './TransportSection';
 
 /** The read-only sections below the two stops. */
-export const NoteSections = memo(function NoteSections({ consignment }: { consignment: Consignment }) {
+export const NoteSections = memo(function NoteSections({
+  consignment,
+}: {
+  consignment: Consignment;
+}) {
   const { t } = useTranslation();
   return (
     <>
