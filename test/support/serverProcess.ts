@@ -5,11 +5,14 @@ import { serverPath } from '@arriero/server/paths';
 import type { ScratchDatabase } from './database';
 import { serverEnvironment } from './server';
 
+/** The same as in `npm start`. */
+const HEAP_LIMIT_FLAG = '--max-old-space-size=1536';
+
 /** The production build, in a process of its own. Vitest's global setup builds it. */
 export async function spawnServer(database: ScratchDatabase, overrides: NodeJS.ProcessEnv = {}) {
   const env = await serverEnvironment(database.url, overrides);
   const url = `http://127.0.0.1:${env.PORT}`;
-  const child = spawn(process.execPath, [serverPath('dist/main.js')], {
+  const child = spawn(process.execPath, [HEAP_LIMIT_FLAG, serverPath('dist/main.js')], {
     env: { ...process.env, ...env },
   });
   const exited = once(child, 'close');

@@ -20,7 +20,7 @@ export function startJobs({ database, log }: FastifyInstance): () => Promise<voi
     maxThreads: 1,
     idleTimeout: PRINTER_IDLE_MS,
     // With V8's default limits the thread accumulates 100 MB of garbage between collections.
-    resourceLimits: { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 256 },
+    resourceLimits: { maxYoungGenerationSizeMb: 8 },
   });
 
   /** `work` says whether more is waiting. */
