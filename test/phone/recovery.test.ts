@@ -1,10 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { resumeLogin, saveSignature, signIn, signOut } from '@/store/sessionThunks';
+import { timeout } from '../fake-api/faults';
 import { digestOf } from '../samples/consignments';
 import { uniquePng } from '../support/files';
 import { addExpense, editDraft, LOAD, perform, reserve, scanDraft, sign, UNLOAD } from './driving';
 import { driverWithJob } from './haulier';
-import { isPush } from './requests';
+import { isPull, isPush } from './requests';
 
 /** The backup holds one assigned consignment and no work. */
 async function createBackedUpCompany() {
@@ -23,6 +24,30 @@ test('a cursor reset with nothing lost sends nothing again', async () => {
   await phone.sync();
 
   expect(phone.requests.filter(isPush)).toEqual([]);
+});
+
+test('a queued draft edit reaches the audit trail when a reassigned draft seems lost', async () => {
+  const { api, http, phone, panel, driver, otherDriver } = await driverWithJob();
+  // Read before the draft exists, so this reset page does not name it.
+  const delayedResetReply = await http({
+    method: 'GET',
+    path: '/consignments',
+    query: { since: 'invalid' },
+    accessToken: driver.accessToken,
+  });
+  const draftId = await scanDraft(phone);
+  api.fail(timeout, isPush);
+  const [edit] = await perform(phone, draftId, [editDraft({ reference: 'PO-77' })]);
+  await panel.assign(draftId, otherDriver.user.id);
+  phone.network = async (request) => (isPull(request) ? delayedResetReply : http(request));
+  await phone.sync();
+
+  phone.network = http;
+  api.recover();
+  await phone.sync();
+
+  const lastEvent = (await panel.audit(draftId)).at(-1);
+  expect(lastEvent).toMatchObject({ action: 'work_kept', payload: { item: { id: edit.id } } });
 });
 
 describe('after the server is restored from an older backup', () => {

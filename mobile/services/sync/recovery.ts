@@ -109,7 +109,8 @@ async function resendConsignment(tx: Transaction, stored: StoredConsignment, new
   if (!isOpen(stored) && !steps.some(isSignedWork)) return;
 
   // A draft that was never acknowledged was not lost, and its queue is still whole.
-  const [firstQueued] = await listQueued(tx, id);
+  const queued = await listQueued(tx, id);
+  const [firstQueued] = queued;
   if (firstQueued?.item.entity === 'consignment' && !firstQueued.refusal) return;
 
   // A paper note's photo that this phone never downloaded must not hold back its signed work.
@@ -118,9 +119,13 @@ async function resendConsignment(tx: Transaction, stored: StoredConsignment, new
   const heldSince = stored.hold === 'held' ? stored.shown.custody.at(-1)?.since : undefined;
   // The opening carries the terms as they now stand, so it takes the place of the steps to them.
   const opening = recoverySteps(recovered, newId, heldSince);
-  for (const step of steps.filter(isPreparation)) await setServerVersion(tx, step.id, 0);
+  // A queued edit stays: if the draft was only reassigned, the server ignores the opening.
+  const isQueuedEdit = (step: Step) =>
+    step.entity === 'draft' && queued.some(({ item }) => item.id === step.id);
+  const isReplaced = (step: Step) => isPreparation(step) && !isQueuedEdit(step);
+  for (const step of steps.filter(isReplaced)) await setServerVersion(tx, step.id, 0);
   for (const step of [...opening].reverse()) await addToJournal(tx, step, 'start');
-  await requeue(tx, id, [...opening, ...steps.filter((step) => !isPreparation(step))]);
+  await requeue(tx, id, [...opening, ...steps.filter((step) => !isReplaced(step))]);
   await saveConsignment(tx, { ...stored, serverCopy: null });
 }
 
