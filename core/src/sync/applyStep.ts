@@ -231,6 +231,9 @@ function take(change: ChangeBuilder, step: Step, context: StepContext): boolean 
   }
 }
 
+const isInCustody = ({ custody }: Consignment, driver: Driver): boolean =>
+  custody.some(({ driverId }) => driverId === driver.id);
+
 /**
  * The one rule for a driver's work. The phone runs it to store and show a step, and the server to
  * accept it. A step that is already reflected changes nothing; a wrong one throws a `Refusal`.
@@ -243,7 +246,7 @@ export function applyStep(
   if (!consignment && step.entity === 'consignment') {
     return { ...open(step, context).finish(context.now), outcome: 'accepted' };
   }
-  if (!consignment?.custody.some(({ driverId }) => driverId === context.driver.id)) {
+  if (!consignment || !isInCustody(consignment, context.driver)) {
     if (consignment && step.entity === 'consignment' && hasLinkToken(consignment, step)) {
       const change = rejoinCustody(consignment, step, context.driver);
       return { ...change.finish(context.now), outcome: 'conflict' };
@@ -264,8 +267,7 @@ export function keepRefusedStep(
   { driver, now }: StepContext,
 ): Change {
   const change = new ChangeBuilder(consignment, timeOfStep(step));
-  const isInCustody = consignment.custody.some(({ driverId }) => driverId === driver.id);
-  if (isSignedWork(step) && isInCustody) {
+  if (isSignedWork(step) && isInCustody(consignment, driver)) {
     change.flag('work_refused').record('work_refused', { item: step, problem });
   }
   return change.finish(now);
