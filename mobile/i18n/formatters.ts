@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { isSameYear } from 'date-fns/isSameYear';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
 import { min } from 'date-fns/min';
@@ -26,17 +27,22 @@ function createFormatters(language: Language) {
     capitalised(
       format(parseISO(iso.endsWith('Z') ? iso : iso.slice(0, WALL_CLOCK)), pattern, { locale }),
     );
+  const formatDay = as(day);
+  const formatDate = as('d MMM yyyy');
 
   return {
     number: (value: number) => numbers.format(value),
     kg: (value: number) => `${numbers.format(value)}\u00A0kg`,
     money: (cents: number) => euros.format(cents / 100),
     /** Thursday 7 January */
-    day: as(day),
+    day: formatDay,
     /** January 2027 */
     month: as(month),
     /** 7 Jan 2027 */
-    date: as('d MMM yyyy'),
+    date: formatDate,
+    /** Like `day` in the year of `today`, and like `date` in any other. */
+    dayHeading: (date: string, today: string) =>
+      isSameYear(parseISO(date), parseISO(today)) ? formatDay(date) : formatDate(date),
     /** 7 Jan */
     shortDate: as('d MMM'),
     /** 07:42 */

@@ -24,7 +24,7 @@ export function HistoryList() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const format = useFormat();
-  const currentYear = useToday().slice(0, 'YYYY'.length);
+  const today = useToday();
   const history = useAppSelector(selectHistory);
   const { loading, hasMore, failure } = useAppSelector(selectHistoryStatus);
   const revision = useAppSelector((state) => selectRevision(state, 'history'));
@@ -38,9 +38,7 @@ export function HistoryList() {
   return (
     <CardList
       consignments={history}
-      headingOf={({ plannedDate }) =>
-        plannedDate.startsWith(currentYear) ? format.day(plannedDate) : format.date(plannedDate)
-      }
+      headingOf={({ plannedDate }) => format.dayHeading(plannedDate, today)}
       renderCard={(consignment) => (
         <ConsignmentCard
           consignment={consignment}

@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { isSameYear } from 'date-fns/isSameYear';
-import { parseISO } from 'date-fns/parseISO';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Consignment } from '@arriero/core/consignment/consignment';
@@ -54,9 +52,8 @@ export function OfficeConsignments() {
   }, [dispatch, login]);
 
   function formatHeading({ plannedDate }: Consignment) {
-    if (plannedDate === today) return dotted(t('office.filter.today'), format.day(plannedDate));
-    const isCurrentYear = isSameYear(parseISO(plannedDate), parseISO(today));
-    return isCurrentYear ? format.day(plannedDate) : format.date(plannedDate);
+    const heading = format.dayHeading(plannedDate, today);
+    return plannedDate === today ? dotted(t('office.filter.today'), heading) : heading;
   }
 
   function renderFooter() {
