@@ -4,6 +4,8 @@ import type { Party, Terms } from './terms';
 export const stopSchema = z.enum(['load', 'unload']);
 export type Stop = z.infer<typeof stopSchema>;
 
+export const PARTY_BY_STOP = { load: 'shipper', unload: 'consignee' } as const;
+
 export type Address = Pick<Party, 'address' | 'postcode' | 'town' | 'country'>;
 
 export interface Place extends Address {

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import {
   formatAddress,
   getDefaultStopCountry,
+  PARTY_BY_STOP,
   type Address,
   type Stop,
 } from '@arriero/core/consignment/places';
 import type { Client } from '@arriero/core/directory/records';
 import { addressValues, partyValues } from '@arriero/core/scan/draft/form';
 import { mayBeAt, suggestClients } from '@arriero/core/scan/draft/suggestions';
-import { PARTY_AT } from '@arriero/core/scan/draft/terms';
 import { Button } from '@/component/common/Button';
 import { Section } from '@/component/common/Section';
 import { AddressFields } from './AddressFields';
@@ -22,7 +22,7 @@ import { Suggestions } from './Suggestions';
 export function StopSections({ stop }: { stop: Stop }) {
   const { t } = useTranslation();
   const { form, directory } = useDraftContext();
-  const role = PARTY_AT[stop];
+  const role = PARTY_BY_STOP[stop];
   const [party, place] = useWatch({ control: form.control, name: [role, stop] });
   const { clientId, name, taxId } = party;
 

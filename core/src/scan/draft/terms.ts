@@ -1,6 +1,7 @@
 import {
   formatAddress,
   getDefaultStopCountry,
+  PARTY_BY_STOP,
   placeOf,
   placeTerms,
   type Stop,
@@ -13,8 +14,6 @@ export interface Directory {
   clients: Client[];
   vehicles: Vehicle[];
 }
-
-export const PARTY_AT = { load: 'shipper', unload: 'consignee' } as const;
 
 export const fillStopCountries = (terms: Terms): Terms => ({
   ...terms,
@@ -35,7 +34,7 @@ export function termsOfDraft(
   { clients, vehicles, carrier, saved, newId }: Context,
 ): Terms {
   const clientAt = (stop: Stop) => {
-    const { clientId, name } = draft[PARTY_AT[stop]];
+    const { clientId, name } = draft[PARTY_BY_STOP[stop]];
     return clients.find((client) => client.id === clientId && client.name === name);
   };
   const placeAt = <At extends Stop>(stop: At) => {

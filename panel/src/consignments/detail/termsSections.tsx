@@ -1,6 +1,6 @@
 import type { Consignment } from '@arriero/core/consignment/consignment';
 import { adrEntry, goodsTotals, type GoodsLine } from '@arriero/core/consignment/goods';
-import { formatAddress, placeOf, type Stop } from '@arriero/core/consignment/places';
+import { formatAddress, PARTY_BY_STOP, placeOf, type Stop } from '@arriero/core/consignment/places';
 import type { Party } from '@arriero/core/consignment/terms';
 import { formatCoordinates } from '@arriero/core/directory/coordinates';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,6 @@ import { FilePreview } from '../../common/FilePreview';
 import { Section } from '../../common/Page';
 import { Table, TwoLineCell, type Column } from '../../common/Table';
 import { joinParts, useFormat } from '../../i18n/format';
-import { PARTY_BY_STOP } from '../stops';
 
 const PartySummary = ({ party }: { party: Party }) => (
   <TwoLineCell

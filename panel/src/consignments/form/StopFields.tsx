@@ -1,4 +1,4 @@
-import { formatAddress, type Stop } from '@arriero/core/consignment/places';
+import { formatAddress, PARTY_BY_STOP, type Stop } from '@arriero/core/consignment/places';
 import type { Party } from '@arriero/core/consignment/terms';
 import type { Client } from '@arriero/core/directory/records';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
@@ -9,7 +9,6 @@ import { CollapsibleFields } from '../../forms/CollapsibleFields';
 import { ComboBoxField } from '../../forms/ComboBoxField';
 import { FieldGroup } from '../../forms/fields';
 import { toPlaceValues } from '../../forms/placeValues';
-import { PARTY_BY_STOP } from '../stops';
 import { toPartyValues } from './formValues';
 import { PartyFields } from './PartyFields';
 

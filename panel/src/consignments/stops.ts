@@ -1,1 +1,0 @@
-export const PARTY_BY_STOP = { load: 'shipper', unload: 'consignee' } as const;
